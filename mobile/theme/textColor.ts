@@ -1,0 +1,25 @@
+import type { Colors } from './colors';
+import type { Theme } from './theme';
+
+const colorOfTone = {
+  main: 'text',
+  second: 'textSecond',
+  quiet: 'textQuiet',
+  primary: 'primary',
+  onPrimary: 'onPrimary',
+  onHeader: 'onHeader',
+  onTint: 'onTint',
+  onBadge: 'onBadge',
+  neutral: 'textQuiet',
+  info: 'onTint',
+  success: 'success',
+  warning: 'warning',
+  error: 'error',
+} as const satisfies Record<string, keyof Colors>;
+
+/** The colours that a text or an icon may take. Every status `Tone` is one of them. */
+export type TextTone = keyof typeof colorOfTone;
+
+export function textColor(theme: Theme, tone: TextTone): string {
+  return theme.colors[colorOfTone[tone]];
+}
