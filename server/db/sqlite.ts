@@ -1,0 +1,79 @@
+import BetterSqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Sql } from './database';
+import type { Tables } from './tables';
+
+const CACHED_STATEMENTS = 500;
+const BUSY_TIMEOUT_MS = 15_000;
+
+interface WaitingWrite {
+  /** Runs the work, and returns what tells its caller of success. */
+  run(sql: Sql): Promise<() => void>;
+  fail(error: unknown): void;
+}
+
+export function openSqlite(file: string): Database {
+  const connection = new BetterSqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, BetterSqlite.Statement>({
+    max: CACHED_STATEMENTS,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const run = (text: string): unknown => statements.memo(text).run();
+  const sql = new Kysely<Tables>({
+    dialect: new SqliteDialect({
+      database: { prepare: (text) => statements.memo(text) as SqliteStatement, close: () => connection.close() },
+    }),
+  });
+
+  const waiting: WaitingWrite[] = [];
+
+  /** Writes that arrive together share one sync to disk. Each has a savepoint, so one failure undoes only itself. */
+  async function commitTogether(exclusive: Sql): Promise<void> {
+    const group = waiting.splice(0);
+    const answers: (() => void)[] = [];
+    try {
+      run('begin immediate');
+      for (const write of group) {
+        run('savepoint one_write');
+        try {
+          answers.push(await write.run(exclusive));
+        } catch (error) {
+          // A full disk makes SQLite abandon the whole transaction.
+          if (!connection.inTransaction) throw error;
+          run('rollback to one_write');
+          answers.push(() => write.fail(error));
+        }
+        run('release one_write');
+      }
+      run('commit');
+    } catch (error) {
+      if (connection.inTransaction) run('rollback');
+      group.forEach((write) => write.fail(error));
+      return;
+    }
+    answers.forEach((answer) => answer());
+  }
+
+  function commitWaiting(): void {
+    sql
+      .connection()
+      .execute(commitTogether)
+      .catch((error: unknown) => waiting.splice(0).forEach((write) => write.fail(error)));
+  }
+
+  return {
+    engine: 'sqlite',
+    sql,
+    write: (_lock, work) =>
+      new Promise((resolve, fail) => {
+        if (waiting.length === 0) setImmediate(commitWaiting);
+        waiting.push({ run: (exclusive) => work(exclusive).then((result) => () => resolve(result)), fail });
+      }),
+    close: () => sql.destroy(),
+  };
+}

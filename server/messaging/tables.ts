@@ -1,0 +1,1 @@
+export type MessagingTables = Record<never, never>;
