@@ -26,7 +26,7 @@ export function ScreenHeader(props: ScreenHeaderProps & { column: ViewStyle }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const goBack = onBack ?? (backTo && ((): void => (router.canGoBack() ? router.back() : router.replace(backTo))));
+  const goBack = onBack ?? (backTo && ((): void => (router.canDismiss() ? router.back() : router.replace(backTo))));
   return (
     <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[column, styles.row]}>

@@ -1,0 +1,3 @@
+export function ResumeCall(): null {
+  return null;
+}

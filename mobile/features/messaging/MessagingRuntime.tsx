@@ -1,0 +1,3 @@
+export function MessagingRuntime(): null {
+  return null;
+}

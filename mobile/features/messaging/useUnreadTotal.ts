@@ -1,0 +1,3 @@
+export function useUnreadTotal(): number {
+  return 0;
+}

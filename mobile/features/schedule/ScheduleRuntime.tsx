@@ -1,0 +1,3 @@
+export function ScheduleRuntime(): null {
+  return null;
+}

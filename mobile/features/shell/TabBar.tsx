@@ -1,0 +1,48 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useUnreadTotal } from '@/features/messaging/useUnreadTotal';
+import { haptics } from '@/services/haptics';
+import { makeStyles } from '@/theme/makeStyles';
+import { TabButton } from './TabButton';
+import type { Tab } from './tabs';
+
+export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const unread = useUnreadTotal();
+  const current = state.routes[state.index]?.name;
+
+  function open(name: string): void {
+    haptics.select();
+    // On this event, the stack of a tab that is already open returns to its first screen.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== current) navigation.navigate(name);
+  }
+
+  return (
+    <View
+      role="navigation"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.route}
+            tab={tab}
+            selected={tab.route === current}
+            unread={tab.showsUnread ? unread : 0}
+            onPress={() => open(tab.route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
+  tabs: { width: '100%', maxWidth: size.content, minHeight: size.tabBar, alignSelf: 'center', flexDirection: 'row' },
+}));
