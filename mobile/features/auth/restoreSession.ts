@@ -1,0 +1,39 @@
+import NetInfo from '@react-native-community/netinfo';
+import { addListener } from '@reduxjs/toolkit';
+import { readStoredSession, SESSION_KEY, writeStoredSession } from '@/services/auth/storedSession';
+import { watchOtherTabs } from '@/services/auth/watchOtherTabs';
+import { store } from '@/store';
+import { sessionRefused, userUpdated } from '@/store/session';
+import { revokeLeftoverToken } from './leftoverToken';
+import { showSession } from './showSession';
+import { endSession } from './signOut';
+
+let isWatching = false;
+
+async function showStoredSession(): Promise<void> {
+  showSession((await readStoredSession()) ?? {});
+}
+
+async function saveUser({ payload: user }: ReturnType<typeof userUpdated>): Promise<void> {
+  const stored = await readStoredSession();
+  if (stored?.user?.id === user.id && store.getState().session.user?.id === user.id) await writeStoredSession({ user });
+}
+
+function watchSession(): void {
+  store.dispatch(addListener({ actionCreator: userUpdated, effect: saveUser }));
+  store.dispatch(
+    addListener({ actionCreator: sessionRefused, effect: ({ payload }) => endSession(payload.userId, payload.cause) }),
+  );
+  watchOtherTabs(SESSION_KEY, () => void showStoredSession());
+  // Also called once at the start.
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected !== false) void revokeLeftoverToken();
+  });
+}
+
+/** Finds who is signed in, from the device's storage alone. Never rejects. */
+export async function restoreSession(): Promise<void> {
+  await showStoredSession();
+  if (!isWatching) watchSession();
+  isWatching = true;
+}

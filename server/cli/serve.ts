@@ -1,0 +1,69 @@
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { z } from 'zod';
+import { setupLink } from '../auth/setup';
+import { seedDemo } from '../demo/seedDemo';
+import { createSmtpMailer } from '../mail/smtpMailer';
+import { startServer, type ServerOptions } from '../startServer';
+import { readEnvironment } from './environment';
+import { greeting } from './greeting';
+import { dataOption, DEFAULT_DATA_DIR, notBlank, parsedBy } from './options';
+import { stopOnSignal } from './stopOnSignal';
+import { parseTimeZone } from './timeZone';
+
+const DEFAULT_PORT = 8080;
+const portSchema = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65_535));
+
+interface ServeFlags {
+  data?: string;
+  port: number;
+  host: string;
+  timeZone?: string;
+  demo?: boolean;
+}
+
+function serverOptions({ data, port, host, timeZone, demo }: ServeFlags): ServerOptions {
+  const { DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL, TRUST_PROXY } = readEnvironment();
+  const common = {
+    port,
+    host,
+    timeZone,
+    publicUrl: PUBLIC_URL,
+    trustProxy: TRUST_PROXY,
+    webRoot: fileURLToPath(new URL('../web', import.meta.url)),
+    logger: { level: 'warn', stream: process.stderr },
+  };
+  if (demo) return { ...common, dataDir: resolve(data ? join(data, 'demo') : `${DEFAULT_DATA_DIR}-demo`) };
+  return {
+    ...common,
+    dataDir: resolve(data ?? DEFAULT_DATA_DIR),
+    databaseUrl: DATABASE_URL,
+    mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
+  };
+}
+
+async function serve(flags: ServeFlags): Promise<void> {
+  const options = serverOptions(flags);
+  const server = await startServer(options);
+  const { context } = server;
+  const samplePeople = flags.demo ? await seedDemo(context) : [];
+  stopOnSignal(server);
+
+  const { timeZone } = context.settings;
+  if (flags.timeZone && flags.timeZone !== parseTimeZone(timeZone)) {
+    process.stderr.write(
+      `warning: --time-zone ${flags.timeZone} is not applied. This company keeps ${timeZone}, set at its first start.\n`,
+    );
+  }
+  context.announce(greeting(server, options, samplePeople, await setupLink(context)));
+}
+
+export const serveCommand = new Command('serve')
+  .description('serve the API, the socket and the web app on one port')
+  .addOption(dataOption())
+  .option('--port <number>', 'the port; 0 takes a free one', parsedBy(portSchema, '0 to 65535'), DEFAULT_PORT)
+  .option('--host <address>', 'where to listen; 0.0.0.0 lets other devices in', notBlank, '127.0.0.1')
+  .option('--time-zone <zone>', 'the company’s time zone, at the first start (default: this machine’s)', parseTimeZone)
+  .option('--demo', 'use a sample company, in a folder of its own')
+  .action(serve);
