@@ -28,7 +28,7 @@ export const authRoutes: Routes = async (api, context) => {
   const cookie = refreshCookie(context);
   const config = { rateLimit: SIGN_INS_AN_ADDRESS };
 
-  const heldToken = (request: FastifyRequest<{ Body: HeldToken }>): string =>
+  const heldToken = (request: FastifyRequest & { body: HeldToken }): string =>
     request.body.refreshToken ?? cookie.read(request) ?? '';
 
   async function grant(reply: FastifyReply, { refreshToken, user }: OpenSession, inCookie?: boolean): Promise<Grant> {

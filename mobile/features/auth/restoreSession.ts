@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { addListener } from '@reduxjs/toolkit';
+import { CODE_LIFE_MINUTES } from '@domain/accounts/signIn';
+import { MINUTE_MS } from '@domain/time/instants';
 import { readStoredSession, SESSION_KEY, writeStoredSession } from '@/services/auth/storedSession';
 import { watchOtherTabs } from '@/services/auth/watchOtherTabs';
 import { store } from '@/store';
@@ -11,7 +13,9 @@ import { endSession } from './signOut';
 let isWatching = false;
 
 async function showStoredSession(): Promise<void> {
-  showSession((await readStoredSession()) ?? {});
+  const { awaitedCode, ...session } = (await readStoredSession()) ?? {};
+  const isStillGood = awaitedCode && Date.now() - awaitedCode.sentAt < CODE_LIFE_MINUTES * MINUTE_MS;
+  showSession(isStillGood ? { ...session, awaitedCode } : session);
 }
 
 async function saveUser({ payload: user }: ReturnType<typeof userUpdated>): Promise<void> {

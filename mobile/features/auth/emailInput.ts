@@ -1,0 +1,7 @@
+export const emailInput = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  icon: 'mail-outline',
+} as const;
