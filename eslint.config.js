@@ -75,7 +75,7 @@ export default defineConfig([
   },
   {
     files: ['**/*.{js,cjs}'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
     // Playwright's fixtures take an empty pattern and a callback named `use`, which is no React hook.

@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 
 const folder = (name: string): string => fileURLToPath(new URL(`./${name}/`, import.meta.url));
 
+// It needs the installed program, which only the package stage of `npm test` provides.
+const PACKAGE_TEST = 'scripts/checks/installedPackage.test.ts';
+
 export default defineConfig({
   cacheDir: '.cache/vitest',
   resolve: {
@@ -12,7 +15,7 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ['**/*.test.ts'],
+    include: process.env.INSTALLED_PROGRAM ? [PACKAGE_TEST] : ['**/*.test.ts', `!${PACKAGE_TEST}`],
     exclude: ['**/node_modules/**', 'dist/**', '.cache/**'],
     // These only catch hangs, so they leave room for a busy machine.
     testTimeout: 60_000,

@@ -3,6 +3,7 @@ import { withPostgres } from '../support/postgres';
 import { EXPO_ENV, tool } from '../support/processes';
 import { CHROMIUM, PDF_TO_TEXT, requireProgram } from '../support/systemPrograms';
 import { withTempFolder } from '../support/tempFolder';
+import { checkInstalledPackage } from './installedPackage';
 import { runCheck, runJest, runPlaywright, runVitest } from './runners';
 import { sum, type Tally } from './tally';
 
@@ -13,6 +14,9 @@ export interface Stage {
   run(args: string[]): Promise<Tally>;
 }
 
+const TYPESCRIPT_PROJECTS = ['tsconfig.json', 'mobile/tsconfig.json', 'tsconfig.harness.json'];
+
+/** Options alone name no files, so the stage keeps its own. */
 const orElse = (args: string[], fallback: string): string[] =>
   args.some((arg) => !arg.startsWith('-')) ? args : [fallback, ...args];
 
@@ -36,7 +40,7 @@ export const STAGES: Stage[] = [
     run: async (args) =>
       sum(
         await Promise.all(
-          ['.', 'mobile'].map((project) => runCheck(tool('tsc'), ['--noEmit', '-p', project, ...args])),
+          TYPESCRIPT_PROJECTS.map((project) => runCheck(tool('tsc'), ['--noEmit', '-p', project, ...args])),
         ),
       ),
   },
@@ -67,6 +71,7 @@ export const STAGES: Stage[] = [
       return runPlaywright(args);
     },
   },
+  { name: 'package', title: 'The tarball, installed outside the checkout', run: checkInstalledPackage },
 ];
 
 function exportPhoneBundles(args: string[]): Promise<Tally> {
