@@ -1,3 +1,30 @@
+import { MINUTE_MS, msBetween } from '@domain/time/instants';
+import { MAX_SYNC_BYTES, syncRequestSchema, type SyncResponse } from '@domain/wire';
 import type { Routes } from '../http/routes';
+import { applyOps } from './applyOps';
+import type { WriteScope } from './opHandler';
+import { writeAs } from './write';
 
-export const syncRoutes: Routes = () => {};
+async function noteSync({ sql, actor, now }: WriteScope): Promise<void> {
+  if (actor.last_sync_at && msBetween(actor.last_sync_at, now) < MINUTE_MS) return;
+  await sql.updateTable('users').set({ last_sync_at: now }).where('id', '=', actor.id).execute();
+}
+
+export const syncRoutes: Routes = (api, context) => {
+  api.post(
+    '/sync',
+    {
+      bodyLimit: MAX_SYNC_BYTES,
+      schema: { summary: 'Applies ops in order, each once, and answers for each', body: syncRequestSchema },
+    },
+    async ({ actor, body }): Promise<SyncResponse> => {
+      const { epoch, timeZone } = context.settings;
+      const ops = (body.epoch ?? epoch) === epoch ? body.ops : [];
+      const results = await writeAs(context, actor, async (scope) => {
+        await noteSync(scope);
+        return applyOps(ops, scope);
+      });
+      return { results, serverTime: context.now(), timeZone, epoch };
+    },
+  );
+};

@@ -54,7 +54,8 @@ export const createWork: Migration = async ({ schema }, engine) => {
     .addColumn('record', 'text', required)
     .execute();
   await schema.createIndex('calls_by_day').on('calls').column('workday_id').execute();
-  await schema.createIndex('calls_by_person').on('calls').columns(['user_id', 'status', 'start_at']).execute();
+  await schema.createIndex('calls_by_person').on('calls').columns(['user_id', 'start_at']).execute();
+  await schema.createIndex('calls_by_status').on('calls').columns(['user_id', 'status']).execute();
   await schema
     .createIndex('calls_by_assignment')
     .on('calls')
@@ -70,4 +71,5 @@ export const createWork: Migration = async ({ schema }, engine) => {
     .addColumn('png', engine === 'postgres' ? 'bytea' : 'blob', required)
     .addColumn('created_at', 'text', required)
     .execute();
+  await schema.createIndex('signatures_by_call').on('signatures').column('call_id').execute();
 };

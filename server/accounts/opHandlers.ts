@@ -1,0 +1,4 @@
+import type { accountPayloads } from '@domain/accounts/ops';
+import type { OpHandlers } from '../sync/opHandler';
+
+export const accountOpHandlers: OpHandlers<keyof typeof accountPayloads> = {};

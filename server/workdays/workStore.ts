@@ -1,0 +1,107 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { ServiceCall, Workday } from '@domain/work/records';
+import type { Sql } from '../db/database';
+import type { Tables } from '../db/tables';
+import { STILL_ACTIVE } from './tables';
+
+/** Keeps a statement under both databases' limits on parameters. */
+const IDS_A_QUERY = 1_000;
+
+export type DayQuery = SelectQueryBuilder<Tables, 'workdays', { record: string }>;
+
+export const selectDays = (sql: Sql): DayQuery => sql.selectFrom('workdays').select('record');
+
+export const readCall = (row: { record: string }): ServiceCall => JSON.parse(row.record) as ServiceCall;
+
+/** Runs a query built on `selectDays` and gives each day its calls, in the order they started. */
+export async function loadDays(sql: Sql, query: DayQuery): Promise<Workday[]> {
+  const rows = await query.execute();
+  const days = rows.map((row): Workday => ({ ...(JSON.parse(row.record) as Workday), calls: [] }));
+  const byId = new Map(days.map((day) => [day.id, day]));
+  const ids = [...byId.keys()];
+  for (let first = 0; first < ids.length; first += IDS_A_QUERY) {
+    const callRows = await sql
+      .selectFrom('calls')
+      .select('record')
+      .where('workday_id', 'in', ids.slice(first, first + IDS_A_QUERY))
+      .orderBy('start_at')
+      .orderBy('id')
+      .execute();
+    for (const call of callRows.map(readCall)) byId.get(call.workdayId)?.calls.push(call);
+  }
+  return days;
+}
+
+/** By its own id, or by one under which another phone started it. */
+export async function loadDay(sql: Sql, id: string): Promise<Workday | undefined> {
+  const alias = await sql.selectFrom('workday_aliases').select('workday_id').where('id', '=', id).executeTakeFirst();
+  return (await loadDays(sql, selectDays(sql).where('id', '=', alias?.workday_id ?? id)))[0];
+}
+
+export async function loadCall(sql: Sql, id: string): Promise<ServiceCall | undefined> {
+  const row = await sql.selectFrom('calls').select('record').where('id', '=', id).executeTakeFirst();
+  return row && readCall(row);
+}
+
+export async function saveCalls(sql: Sql, calls: ServiceCall[]): Promise<void> {
+  if (calls.length === 0) return;
+  await sql
+    .insertInto('calls')
+    .values(
+      calls.map((call) => ({
+        id: call.id,
+        workday_id: call.workdayId,
+        user_id: call.userId,
+        assignment_id: call.assignmentId ?? null,
+        status: call.status,
+        start_at: call.steps[0].at,
+        record: JSON.stringify(call),
+      })),
+    )
+    .onConflict((onConflict) =>
+      onConflict
+        .column('id')
+        .doUpdateSet(({ ref }) => ({ status: ref('excluded.status'), record: ref('excluded.record') })),
+    )
+    .execute();
+}
+
+const dayRecord = (day: Workday | undefined): string => JSON.stringify({ ...day, calls: undefined });
+
+/** Writes what differs between two states of a person's days. Rules keep the identity of what they leave alone. */
+export async function saveChanges(sql: Sql, before: readonly Workday[], after: readonly Workday[]): Promise<void> {
+  const stored = new Map(before.map((day) => [day.id, day]));
+  const touched = after.filter((day) => stored.get(day.id) !== day);
+
+  const dayRows = touched
+    .map((day) => ({
+      id: day.id,
+      user_id: day.userId,
+      date: day.date,
+      start_at: day.startAt,
+      runs_until: day.endAt ?? STILL_ACTIVE,
+      record: dayRecord(day),
+    }))
+    .filter((row) => row.record !== dayRecord(stored.get(row.id)));
+  if (dayRows.length > 0) {
+    await sql
+      .insertInto('workdays')
+      .values(dayRows)
+      .onConflict((onConflict) =>
+        onConflict
+          .column('id')
+          .doUpdateSet(({ ref }) => ({ runs_until: ref('excluded.runs_until'), record: ref('excluded.record') })),
+      )
+      .execute();
+  }
+
+  const aliasRows = touched.flatMap((day) =>
+    day.aliases.slice(stored.get(day.id)?.aliases.length).map((id) => ({ id, workday_id: day.id })),
+  );
+  if (aliasRows.length > 0) await sql.insertInto('workday_aliases').values(aliasRows).execute();
+
+  await saveCalls(
+    sql,
+    touched.flatMap((day) => day.calls.filter((call) => !stored.get(day.id)?.calls.includes(call))),
+  );
+}
