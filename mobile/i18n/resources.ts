@@ -1,3 +1,4 @@
+import type { Language } from '@domain/fields';
 import * as accounts from '@/features/accounts/texts';
 import * as auth from '@/features/auth/texts';
 import * as calls from '@/features/calls/texts';
@@ -12,7 +13,6 @@ import * as sync from '@/features/sync/texts';
 import * as team from '@/features/team/texts';
 import * as today from '@/features/today/texts';
 import * as common from './common';
-import type { Language } from './languages';
 
 const areas = {
   common,

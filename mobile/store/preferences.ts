@@ -1,13 +1,14 @@
+import { languageSchema, type Language } from '@domain/fields';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { deviceLanguage, languages, type Language } from '@/i18n/languages';
+import { deviceLanguage } from '@/i18n/languages';
 
 export const themePreferences = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof themePreferences)[number];
 
 const STORAGE_KEY = 'preferences';
-const preferencesSchema = z.object({ language: z.enum(languages), theme: z.enum(themePreferences) });
+const preferencesSchema = z.object({ language: languageSchema, theme: z.enum(themePreferences) });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 const defaults = (): Preferences => ({ language: deviceLanguage(), theme: 'system' });
