@@ -4,6 +4,7 @@ import { isErrorCode, type ErrorCode } from './errorCodes';
 import { idSchema, instantSchema, type Instant } from './fields';
 import { messagingPayloads } from './messaging/ops';
 import { schedulePayloads } from './schedule/ops';
+import type { Topic } from './wire';
 import { workPayloads } from './work/ops';
 
 export const opPayloads = { ...workPayloads, ...schedulePayloads, ...messagingPayloads, ...accountPayloads };
@@ -15,6 +16,13 @@ export type OpOf<Kinds extends OpKind> = {
 }[Kinds];
 /** One write. `createdAt` is the moment of the tap. */
 export type Op = OpOf<OpKind>;
+
+/** The family of reads that an op changes. */
+export function topicOf({ kind }: Op): Topic {
+  if (kind in workPayloads) return 'work';
+  if (kind in schedulePayloads) return 'schedule';
+  return kind in messagingPayloads ? 'messages' : 'accounts';
+}
 
 /** `conflict`: the record had moved on and a rule settled it. `rejected`: the op can never apply. */
 export type Verdict = { status: 'ok' } | Refusal | { status: 'conflict'; code: ErrorCode };

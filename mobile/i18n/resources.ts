@@ -2,11 +2,13 @@ import type { Language } from '@domain/fields';
 import * as accounts from '@/features/accounts/texts';
 import * as auth from '@/features/auth/texts';
 import * as calls from '@/features/calls/texts';
+import * as changes from '@/features/changes/texts';
 import * as crash from '@/features/crash/texts';
 import * as errors from '@/features/errors/texts';
 import * as history from '@/features/history/texts';
 import * as messaging from '@/features/messaging/texts';
 import * as profile from '@/features/profile/texts';
+import * as report from '@/features/report/texts';
 import * as schedule from '@/features/schedule/texts';
 import * as shell from '@/features/shell/texts';
 import * as sync from '@/features/sync/texts';
@@ -20,6 +22,8 @@ const areas = {
   auth,
   calls,
   crash,
+  changes,
+  report,
   errors,
   history,
   messaging,

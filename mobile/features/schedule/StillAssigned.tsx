@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function StillAssigned(_props: { userId: string }): ReactElement | null {
+  return null;
+}
