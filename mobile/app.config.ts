@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

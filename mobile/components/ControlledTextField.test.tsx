@@ -1,11 +1,13 @@
 import { emailSchema } from '@domain/accounts/user';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { fr } from '@/features/errors/texts';
 import { renderScreen } from '@/testing/renderScreen';
 import { ControlledTextField } from './ControlledTextField';
+
+const type = (text) => act(async () => fireEvent.changeText(screen.getByLabelText('E-mail'), text));
 
 function Form({ rule }) {
   const { control } = useForm({ resolver: zodResolver(z.object({ email: rule })), mode: 'onChange' });
@@ -14,17 +16,17 @@ function Form({ rule }) {
 
 test('a broken rule replaces the hint with its translated error, until it is mended', async () => {
   renderScreen(<Form rule={emailSchema} />, { language: 'fr' });
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'amina');
-  expect(await screen.findByRole('alert')).toHaveTextContent(fr.email_invalid);
+  await type('amina');
+  expect(screen.getByRole('alert')).toHaveTextContent(fr.email_invalid);
   expect(screen.queryByText('Adresse professionnelle')).toBeNull();
 
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'amina@example.com');
-  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await type('amina@example.com');
+  expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.getByText('Adresse professionnelle')).toBeVisible();
 });
 
 test('a message that is no code never reaches the screen', async () => {
   renderScreen(<Form rule={z.string().min(3)} />, { language: 'fr' });
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'a');
-  expect(await screen.findByRole('alert')).toHaveTextContent('Vérifiez cette valeur');
+  await type('a');
+  expect(screen.getByRole('alert')).toHaveTextContent('Vérifiez cette valeur');
 });

@@ -48,10 +48,12 @@ export function MonthCalendar({ value, onChange, min, max }: MonthCalendarProps)
             variant="caption"
             tone="quiet"
             center
-            maxFontSizeMultiplier={1.2}
+
             style={styles.weekday}
           >
-            {formatDate(addDays(weekOf(shown).from, offset), 'weekday', language)}
+            {formatDate(addDays(weekOf(shown).from, offset), 'weekday', language)
+              .charAt(0)
+              .toUpperCase()}
           </AppText>
         ))}
       </View>
