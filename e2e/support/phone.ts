@@ -51,6 +51,7 @@ export class Phones {
     context.on('close', () => this.contexts.delete(context));
     context.on('weberror', (event) => this.uncaughtErrors.push(event.error().stack || String(event.error())));
     await context.clock.install({ time: this.company.now() });
+    await context.addInitScript(reportErrorsInTimers);
 
     const page = await context.newPage();
     await setGeolocation(page, geolocation, options.position);
@@ -69,5 +70,25 @@ export class Phones {
 
   async close(): Promise<void> {
     await Promise.all([...this.contexts.keys()].map((context) => context.close()));
+  }
+}
+
+/** Runs in the page. Playwright's clock would only log what a timer throws. */
+function reportErrorsInTimers(): void {
+  type Callback = (...args: unknown[]) => unknown;
+  for (const name of ['setTimeout', 'setInterval', 'requestAnimationFrame'] as const) {
+    const schedule = window[name] as Callback;
+    const reporting = (callback: Callback, ...rest: unknown[]): unknown =>
+      schedule(
+        (...args: unknown[]) => {
+          try {
+            callback(...args);
+          } catch (error) {
+            reportError(error);
+          }
+        },
+        ...rest,
+      );
+    Object.assign(window, { [name]: reporting });
   }
 }

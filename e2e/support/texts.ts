@@ -1,6 +1,10 @@
 import { createInstance } from 'i18next';
+import { createRequire } from 'node:module';
 import type { Language } from '@domain/fields';
-import { textsIn } from '@/i18n/resources';
+import type * as resources from '@/i18n/resources';
+
+// Node takes the app's files for CommonJS, and cannot see their named exports in an import.
+const { textsIn } = createRequire(import.meta.url)('../../mobile/i18n/resources.ts') as typeof resources;
 
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
