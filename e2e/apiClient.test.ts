@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { getAdapter, type AxiosAdapter, type AxiosResponse } from 'axios';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { setActive, signIn } from '../../../server/auth/testing/signIn';
-import { startCompany, type Company, type Person } from '../../../server/testing/company';
-import { createApi } from './createApi';
+import { createApi } from '@/services/api/createApi';
+import { setActive, signIn } from '../server/auth/testing/signIn';
+import { startCompany, type Company, type Person } from '../server/testing/company';
+import { signaturePng } from '../server/testing/signaturePng';
 
 const network = getAdapter('http');
 const WORKDAYS = '/workdays?from=2026-11-01&to=2026-11-07';
@@ -100,16 +102,11 @@ test('nothing is sent with somebody else’s token, which stays good', async () 
   expect((await company.request('POST', '/auth/refresh', { refreshToken: phone.token })).status).toBe(200);
 });
 
-test('a PNG that is a view of a larger buffer is sent alone, and bytes come back whole', async () => {
-  const phone = await openPhone();
-  await phone.api.accessToken();
-  const png = new Uint8Array([9, 137, 80, 0, 255, 9]).subarray(1, 5);
-  let uploaded: ArrayBuffer;
-  phone.network = async ({ method, data }) => {
-    if (method === 'get') return { status: 200, data: uploaded, headers: { 'content-type': 'image/png' } } as never;
-    uploaded = data;
-    return { status: 200, data: '{}', headers: { 'content-type': 'application/json' } } as never;
-  };
-  await phone.api.postPng('/media/signature', png);
-  expect([...(await phone.api.getBytes('/media/signature'))]).toEqual([137, 80, 0, 255]);
+test('a PNG that is a view of a larger buffer is sent alone, and comes back whole', async () => {
+  const { api } = await openPhone();
+  const png = new Uint8Array([9, ...signaturePng(), 9]).subarray(1, -1);
+  const { signatureUrl } = await api.postPng<{ signatureUrl: string }>('/media/signature', png, {
+    callId: randomUUID(),
+  });
+  expect([...(await api.getBytes(signatureUrl))]).toEqual([...png]);
 });
