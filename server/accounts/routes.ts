@@ -4,6 +4,8 @@ import type { Routes } from '../http/routes';
 import { toUser } from './users';
 
 export const accountRoutes: Routes = (api, { database }) => {
+  api.get('/me', { schema: { summary: 'The caller’s own account' } }, ({ actor }): User => toUser(actor));
+
   api.get(
     '/users',
     { schema: { summary: 'Every account (admins)' } },

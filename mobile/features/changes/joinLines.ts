@@ -1,0 +1,3 @@
+export function joinLines(...lines: (string | false | undefined)[]): string | undefined {
+  return lines.filter(Boolean).join('\n') || undefined;
+}
