@@ -8,7 +8,8 @@ function heldIds(days: readonly Workday[]): Set<string> {
     days.flatMap((day) => [
       ...day.opIds,
       ...day.lateEntries.map((entry) => entry.id),
-      ...day.calls.flatMap((call) => [...call.steps, ...call.comments].map(({ id }) => id)),
+      ...day.calls.flatMap((call) => call.steps.map((step) => step.id)),
+      ...day.calls.flatMap((call) => call.comments.map((comment) => call.id + comment.id)),
     ]),
   );
 }
@@ -22,7 +23,7 @@ function notYetHeld(ops: readonly WorkOp[], held: Set<string>): WorkOp[] {
   return [...ops]
     .reverse()
     .filter((op) => {
-      const isHeld = held.has(op.kind === 'comment.add' ? op.payload.commentId : op.id);
+      const isHeld = held.has(op.kind === 'comment.add' ? op.payload.callId + op.payload.commentId : op.id);
       if (!('callId' in op.payload)) return !isHeld;
       if (isHeld) vouchedCalls.add(op.payload.callId);
       return !vouchedCalls.has(op.payload.callId);

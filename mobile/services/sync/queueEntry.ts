@@ -27,8 +27,9 @@ export interface QueueEntry {
   };
 }
 
-/** A read position is not a change that the user made, so it is neither counted nor reported. */
-const isUsersChange = (entry: QueueEntry): boolean => (entry.op.kind as string) !== 'thread.read';
+/** Having read something is not a change that the user made, so it is neither counted nor reported. */
+const RECEIPTS = ['thread.read', 'assignment.seen'];
+const isUsersChange = (entry: QueueEntry): boolean => !RECEIPTS.includes(entry.op.kind);
 
 export const isUnanswered = (entry: QueueEntry): boolean => entry.answer === undefined;
 
