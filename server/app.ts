@@ -47,7 +47,7 @@ export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trust
 }
 
 export async function buildApp(context: ServerContext, { webRoot, ...options }: AppOptions): Promise<FastifyInstance> {
-  const app = Fastify({ ...options, bodyLimit: MAX_BODY_BYTES, disableRequestLogging: true });
+  const app = Fastify({ ...options, bodyLimit: MAX_BODY_BYTES });
   app.setValidatorCompiler(validatorCompiler);
   answerErrors(app);
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: webAppSecurityPolicy } });
