@@ -14,6 +14,7 @@ export function explainFailure(error: unknown): string {
   if (syscall === 'getaddrinfo') return `the host ${hostname} was not found. Check --host and DATABASE_URL.`;
   if (syscall === 'connect') return `PostgreSQL does not answer at ${address}:${port} (${code}). Check DATABASE_URL.`;
   if (syscall === 'mkdir') return `cannot make the data folder ${path} (${code}). Choose another with --data.`;
+  if (code === 'SQLITE_FULL') return 'the disk that holds the data folder is full.';
   if (code?.startsWith('SQLITE_')) return `cannot use the database in the data folder: ${message}. Check --data.`;
   return message.replace(/\s*\n\s*/g, ' ');
 }

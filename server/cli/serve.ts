@@ -44,6 +44,8 @@ function serverOptions({ data, port, host, timeZone, demo }: ServeFlags): Server
 }
 
 async function serve(flags: ServeFlags): Promise<void> {
+  // A log on a full disk, or whose reader has gone, must not end the server.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
   const options = serverOptions(flags);
   const server = await startServer(options);
   const { context } = server;

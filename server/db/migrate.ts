@@ -1,10 +1,12 @@
 import type { Kysely } from 'kysely';
-import type { Database, Engine } from './database';
+import { byteOrderedText } from './byteOrderedText';
+import type { Database, Engine, Sql } from './database';
 import { createAccounts } from './migrations/createAccounts';
 import { createMessaging } from './migrations/createMessaging';
 import { createSchedule } from './migrations/createSchedule';
 import { createSignIn } from './migrations/createSignIn';
 import { createWork } from './migrations/createWork';
+import { saveSetting } from './settings';
 
 export type Migration = (sql: Kysely<unknown>, engine: Engine) => Promise<void>;
 
@@ -13,36 +15,43 @@ const MIGRATIONS: Migration[] = [createAccounts, createSignIn, createWork, creat
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+/** 0 for a database that has never been used. One from a newer release is refused. */
+export async function storedVersion(sql: Sql): Promise<number> {
+  const stored = await sql
+    .selectFrom('settings')
+    .select('value')
+    .where('name', '=', 'schemaVersion')
+    .executeTakeFirst();
+  const version = Number(stored?.value ?? 0);
+  if (version <= SCHEMA_VERSION) return version;
+  throw new Error(
+    `This database was written by a newer release (format ${version}; this one reads up to ${SCHEMA_VERSION}). Upgrade the server. Nothing was changed.`,
+  );
+}
+
+export async function ensureSettingsTable({ schema }: Sql): Promise<void> {
+  await schema
+    .createTable('settings')
+    .ifNotExists()
+    .addColumn('name', 'text', (column) => column.primaryKey())
+    .addColumn('value', 'text', (column) => column.notNull())
+    .execute();
+}
+
+/** Call it inside a write on the company. */
+export async function migrateTo(target: number, sql: Sql, engine: Engine): Promise<void> {
+  await ensureSettingsTable(sql);
+  const version = await storedVersion(sql);
+  if (version >= target) return;
+  const builder = (engine === 'postgres' ? sql.withPlugin(byteOrderedText) : sql) as Kysely<unknown>;
+  for (const migration of MIGRATIONS.slice(version, target)) await migration(builder, engine);
+  await saveSetting(sql, 'schemaVersion', String(target));
+}
+
 /**
  * Brings the schema up to date in one transaction. Kysely's own Migrator runs SQLite migrations outside any
  * transaction, so a kill or a second process could leave one half done.
  */
-export async function migrate(database: Database): Promise<void> {
-  await database.write('company', async (sql) => {
-    await sql.schema
-      .createTable('settings')
-      .ifNotExists()
-      .addColumn('name', 'text', (column) => column.primaryKey())
-      .addColumn('value', 'text', (column) => column.notNull())
-      .execute();
-    const stored = await sql
-      .selectFrom('settings')
-      .select('value')
-      .where('name', '=', 'schemaVersion')
-      .executeTakeFirst();
-    const version = Number(stored?.value ?? 0);
-    if (version > SCHEMA_VERSION) {
-      throw new Error(
-        `This database was written by a newer release (format ${version}; this one reads up to ${SCHEMA_VERSION}). Upgrade the server. Nothing was changed.`,
-      );
-    }
-    if (version === SCHEMA_VERSION) return;
-    for (const migration of MIGRATIONS.slice(version)) await migration(sql as Kysely<unknown>, database.engine);
-    const value = String(SCHEMA_VERSION);
-    await sql
-      .insertInto('settings')
-      .values({ name: 'schemaVersion', value })
-      .onConflict((onConflict) => onConflict.column('name').doUpdateSet({ value }))
-      .execute();
-  });
+export function migrate(database: Database): Promise<void> {
+  return database.write('company', (sql) => migrateTo(SCHEMA_VERSION, sql, database.engine));
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from './database';
 import { migrate } from './migrate';
@@ -12,11 +12,15 @@ export interface DatabaseLocation {
   dataDir?: string;
 }
 
-async function connect({ databaseUrl, dataDir }: DatabaseLocation): Promise<Database> {
+/** Leaves the schema as it is. */
+export async function connect({ databaseUrl, dataDir }: DatabaseLocation): Promise<Database> {
   if (databaseUrl) return (await import('./postgres')).openPostgres(databaseUrl);
   if (!dataDir) return openSqlite(':memory:');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(join(dataDir, DATABASE_FILE));
+  const file = join(dataDir, DATABASE_FILE);
+  // SQLite would make it readable by all. Its journal takes the same permissions.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+  return openSqlite(file);
 }
 
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {

@@ -6,6 +6,10 @@ import type { Tables } from './tables';
 const COMPANY_LOCKS = 1;
 const PERSON_LOCKS = 2;
 
+const CONNECT_TIMEOUT_MS = 30_000;
+/** A server that dies unheard in mid-write must not keep its locks from the others. */
+const ABANDONED_TRANSACTION_MS = 60_000;
+
 async function takeLock(transaction: Sql, lock: WriteLock): Promise<void> {
   const statement =
     lock === 'company'
@@ -14,14 +18,32 @@ async function takeLock(transaction: Sql, lock: WriteLock): Promise<void> {
   await statement.execute(transaction);
 }
 
-export function openPostgres(url: string): Database {
+/** Any other encoding would fail a write at the first emoji, and so block that phone's queue. */
+async function requireUtf8(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ server_encoding: string }>('show server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  if (encoding === 'UTF8') return;
+  await pool.end();
+  throw new Error(
+    `The PostgreSQL database uses ${encoding}. Make one with createdb --encoding=UTF8 --template=template0.`,
+  );
+}
+
+export async function openPostgres(url: string): Promise<Database> {
   const types = new pg.TypeOverrides();
   // Counts and sums come back as numbers, as they do from SQLite.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString: url, types });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+  });
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  await requireUtf8(pool);
   const sql = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {

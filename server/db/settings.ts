@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Database } from './database';
+import type { Database, Sql } from './database';
 
 export interface CompanySettings {
   timeZone: string;
@@ -24,4 +24,12 @@ export function loadSettings(database: Database, firstTimeZone?: string): Promis
     const rows = await sql.selectFrom('settings').selectAll().where('name', 'in', Object.keys(firstSettings)).execute();
     return { ...firstSettings, ...Object.fromEntries(rows.map(({ name, value }) => [name, value])) };
   });
+}
+
+export async function saveSetting(sql: Sql, name: string, value: string): Promise<void> {
+  await sql
+    .insertInto('settings')
+    .values({ name, value })
+    .onConflict((onConflict) => onConflict.column('name').doUpdateSet({ value }))
+    .execute();
 }

@@ -1,0 +1,59 @@
+import { resolve } from 'node:path';
+import { Command } from 'commander';
+import { backUp } from '../backup/backUp';
+import { describeContents } from '../backup/contents';
+import { restore } from '../backup/restore';
+import type { DatabaseLocation } from '../db/openDatabase';
+import { readEnvironment } from './environment';
+import { dataOption, DEFAULT_DATA_DIR, notBlank } from './options';
+
+interface Flags {
+  data?: string;
+  overwrite?: boolean;
+  replace?: boolean;
+}
+
+const locate = ({ data = DEFAULT_DATA_DIR }: Flags): DatabaseLocation => ({
+  databaseUrl: readEnvironment().DATABASE_URL,
+  dataDir: resolve(data),
+});
+const nameOf = ({ databaseUrl, dataDir }: DatabaseLocation): string | undefined =>
+  databaseUrl ? 'PostgreSQL' : dataDir;
+
+const WRITE_FAILURES: Record<string, string> = {
+  ENOENT: 'its folder does not exist',
+  ENOTDIR: 'its folder does not exist',
+  EACCES: 'permission is denied',
+  EROFS: 'its disk is read-only',
+  ENOSPC: 'its disk is full',
+  EFBIG: 'it would be larger than a file may be there',
+};
+
+export const backupCommand = new Command('backup')
+  .description('write the whole company to one file, also while the server runs')
+  .argument('<file>', 'the file to write', notBlank)
+  .addOption(dataOption())
+  .option('--overwrite', 'replace the file if it exists')
+  .action(async (file: string, flags: Flags) => {
+    const location = locate(flags);
+    const counts = await backUp(location, file, flags).catch((error: NodeJS.ErrnoException) => {
+      const cause = WRITE_FAILURES[error.code ?? ''];
+      throw cause ? new Error(`cannot write ${file}: ${cause}. No backup was written.`) : error;
+    });
+    process.stdout.write(`Backed up ${nameOf(location)} to ${resolve(file)}: ${describeContents(counts)}.\n`);
+  });
+
+export const restoreCommand = new Command('restore')
+  .description('load a backup, with the server stopped')
+  .argument('<file>', 'a file written by backup', notBlank)
+  .addOption(dataOption())
+  .option('--replace', 'erase the company that is there')
+  .action(async (file: string, flags: Flags) => {
+    const location = locate(flags);
+    const { createdAt, counts } = await restore(location, file, flags);
+    process.stdout.write(
+      `Restored the backup of ${createdAt} into ${nameOf(location)}: ${describeContents(counts)}.\n` +
+        'Start the server. People may have to sign in again; their phones then resend the last 7 days of work.\n' +
+        'Accounts disabled since that backup are enabled again: check them in Accounts.\n',
+    );
+  });
