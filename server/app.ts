@@ -1,13 +1,18 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes';
 import { requireSignIn } from './auth/requireSignIn';
 import { authRoutes } from './auth/routes';
 import type { ServerContext } from './context';
+import { withReconnectAfterGap } from './events/reconnectAfterGap';
 import { exportRoutes } from './exports/routes';
-import { answerErrors } from './http/errors';
+import { answerConnectionError } from './http/connectionErrors';
+import { answerError, answerErrors } from './http/errors';
+import { acceptBoundedJson } from './http/jsonBody';
+import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS, withUploadLimit } from './http/limits';
+import { discreetLogger, type LogOptions } from './http/logging';
 import type { Routes } from './http/routes';
+import { sendSecurityHeaders } from './http/securityHeaders';
 import { mediaRoutes } from './media/routes';
 import { messagingRoutes } from './messaging/routes';
 import { socketRoutes } from './messaging/socketRoutes';
@@ -15,11 +20,8 @@ import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './team/routes';
-import { webAppSecurityPolicy } from './web/securityPolicy';
 import { serveWebApp } from './web/serveWebApp';
 import { workdayRoutes } from './workdays/routes';
-
-const MAX_BODY_BYTES = 16 * 1024;
 
 const healthRoutes: Routes = (api) => {
   api.get('/health', { schema: { summary: 'Answers 204 while the server runs' } }, (_request, reply) =>
@@ -28,11 +30,11 @@ const healthRoutes: Routes = (api) => {
 };
 
 /** The socket signs in with its first frame. */
-const OPEN_ROUTES = [healthRoutes, authRoutes, socketRoutes];
+const OPEN_ROUTES = [healthRoutes, authRoutes, withReconnectAfterGap(socketRoutes)];
 const SIGNED_IN_ROUTES = [
   syncRoutes,
   workdayRoutes,
-  mediaRoutes,
+  withUploadLimit(mediaRoutes),
   reportRoutes,
   scheduleRoutes,
   messagingRoutes,
@@ -41,16 +43,31 @@ const SIGNED_IN_ROUTES = [
   exportRoutes,
 ];
 
-export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+export interface AppOptions extends Pick<FastifyServerOptions, 'trustProxy'> {
+  logger?: LogOptions;
   /** The folder of the built web app. Without it only the API is served. */
   webRoot?: string;
+  /** For tools that watch the routes being added. */
+  beforeRoutes?(app: FastifyInstance): unknown;
 }
 
-export async function buildApp(context: ServerContext, { webRoot, ...options }: AppOptions): Promise<FastifyInstance> {
-  const app = Fastify({ ...options, bodyLimit: MAX_BODY_BYTES });
+export async function buildApp(context: ServerContext, options: AppOptions): Promise<FastifyInstance> {
+  const { logger, trustProxy, webRoot, beforeRoutes } = options;
+  const app = Fastify({
+    logger: discreetLogger(logger),
+    trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The database stays open until the last request is answered.
+    return503OnClosing: false,
+    clientErrorHandler: answerConnectionError,
+    frameworkErrors: answerError,
+  });
   app.setValidatorCompiler(validatorCompiler);
   answerErrors(app);
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: webAppSecurityPolicy } });
+  acceptBoundedJson(app);
+  await sendSecurityHeaders(app, context);
+  await beforeRoutes?.(app);
   if (webRoot) await serveWebApp(app, webRoot);
 
   const mount = (parent: FastifyInstance, routes: Routes): unknown =>

@@ -8,6 +8,8 @@ export interface EventBus {
   publish(event: ServerEvent): void;
   /** Returns what ends the subscription. */
   subscribe(listener: (event: ServerEvent) => void): () => void;
+  /** Called when events from or to another server process may have been lost. */
+  onGap(listener: () => void): void;
   close(): Promise<void>;
 }
 
@@ -19,6 +21,7 @@ export function createLocalEventBus(): EventBus {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    onGap: () => undefined,
     close: async () => listeners.clear(),
   };
 }
