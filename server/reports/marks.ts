@@ -1,0 +1,39 @@
+import { PNG } from 'pngjs';
+import { COLORS, type Pdf } from './sheet';
+
+// Drawn, since the font has neither a tick nor a star.
+
+export function drawCheckBox(pdf: Pdf, left: number, top: number, isTicked: boolean): void {
+  pdf.save().translate(left, top).lineWidth(1).roundedRect(0, 0, 10, 10, 2);
+  if (isTicked) pdf.fill(COLORS.success).lineWidth(1.4).path('M2.2 5.2 L4.2 7.2 L7.8 3').stroke('white');
+  else pdf.stroke(COLORS.quiet);
+  pdf.restore();
+}
+
+const STAR = Array.from({ length: 10 }, (_, corner) => {
+  const radius = corner % 2 === 0 ? 6 : 2.6;
+  const angle = (corner * Math.PI) / 5;
+  return [6 + radius * Math.sin(angle), 6 - radius * Math.cos(angle)];
+});
+
+export function drawStars(pdf: Pdf, left: number, top: number, rating: number): void {
+  for (let star = 0; star < 5; star++) {
+    pdf
+      .save()
+      .translate(left + star * 15, top)
+      .lineWidth(0.6)
+      .polygon(...STAR)
+      .fillAndStroke(star < rating ? COLORS.warning : 'white', COLORS.warning)
+      .restore();
+  }
+}
+
+export const SIGNATURE_BOX = { width: 260, height: 120 };
+
+export function drawSignature(pdf: Pdf, left: number, top: number, png: Buffer): void {
+  const { width, height } = SIGNATURE_BOX;
+  // Flattened to plain RGB, which pdfkit embeds as it is. It decodes other kinds later, where no error can be caught.
+  const flat = PNG.sync.write(PNG.sync.read(png), { colorType: 2, filterType: 0 });
+  pdf.image(flat, left + 4, top + 4, { fit: [width - 8, height - 8], align: 'center', valign: 'center' });
+  pdf.lineWidth(0.5).roundedRect(left, top, width, height, 6).stroke(COLORS.quiet);
+}
