@@ -29,6 +29,7 @@ test('an admin creates, disables and enables accounts', async ({ admin, employee
   await button(page, t('accounts.create')).click();
   await expect(button(page, /Luis Ferreira.*luis@/)).toBeVisible();
   await expect.poll(() => accountOf(admin, 'Luis Ferreira')).toMatchObject({ role: 'employee', active: true });
+  await expect(page.getByText(t('accounts.created', { name: 'Luis Ferreira' }))).toBeHidden();
   await expectAccessible(page);
   await shot(page, 'accounts');
 

@@ -8,9 +8,18 @@ test('after a crash the app restarts, and sends what was waiting', async ({ admi
   await page.getByRole('switch').click();
   await expect(page.getByRole('button', { name: t('sync.offlineWaiting', { count: 1 }) })).toBeVisible();
 
-  // Accounts cannot draw a list that holds nothing where a person should be.
-  await page.route('**/users', (route) => route.fulfill({ json: { users: [null] } }));
-  await page.goto('/admin-profile/accounts');
+  // A fault in the search, which runs while Accounts is drawn.
+  await page.getByRole('button', { name: /^Accounts/ }).click();
+  await page.evaluate(() => {
+    const { normalize } = String.prototype;
+    Object.assign(String.prototype, {
+      normalize(form) {
+        if (this.includes('fault')) throw new Error('A planted fault');
+        return normalize.call(this, form);
+      },
+    });
+  });
+  await page.getByLabel(t('accounts.search')).fill('fault');
   await expect(page.getByText(t('crash.title'))).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'crash');

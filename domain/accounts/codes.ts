@@ -8,4 +8,5 @@ export const ACCOUNT_CODES = [
   'email_taken',
   'name_required',
   'name_too_long',
+  'last_admin',
 ] as const;

@@ -47,7 +47,7 @@ export function applyAccountOp(people: readonly User[], op: AccountOp): AccountO
   if (op.kind === 'user.create') return before ? { refusal: 'invalid_op' } : { person: created(op) };
   if (!before) return { refusal: 'not_found' };
   const person = withChange(before, op.payload);
-  return isLastAdmin(people, userId) && !isActiveAdmin(person) ? { refusal: 'forbidden' } : { person };
+  return isLastAdmin(people, userId) && !isActiveAdmin(person) ? { refusal: 'last_admin' } : { person };
 }
 
 /** The accounts as they will be once `ops` have reached the server. */

@@ -20,7 +20,8 @@ function start(dsn) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  // The SDK's clean-up timers would keep Jest running, but its promises need real immediates.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
   // In development the SDK would ask Metro for source lines.
   jest.replaceProperty(globalThis, '__DEV__', false);
 });
@@ -48,7 +49,7 @@ test('a report holds ids and the stack, and nothing that names or places anybody
     return new TypeError(text, { cause: new Error('The caretaker has the key') });
   }
   reportCrash(saveComment());
-  await jest.advanceTimersByTimeAsync(1_000);
+  while (sent.length === 0) await new Promise(setImmediate);
 
   expect(sent).toHaveLength(1);
   expect(JSON.stringify(sent)).not.toMatch(PRIVATE);

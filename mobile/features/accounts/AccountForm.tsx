@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AccountFields } from '@domain/accounts/ops';
 import { ROLES, type Role } from '@domain/accounts/user';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ControlledTextField } from '@/components/ControlledTextField';
@@ -22,7 +23,7 @@ const LIST = '/admin-profile/accounts';
 export function AccountForm(props: AccountFormProps): ReactElement {
   const { people, person } = props;
   const { t } = useTranslation();
-  const { form, keep, check, save } = useAccountForm(props);
+  const { form, keep, discardEarlier, check, save } = useAccountForm(props);
   const { control, handleSubmit, setFocus } = form;
   const { field: role, fieldState: roleState } = useController({ control, name: 'role' });
   const roleError = useFieldError(roleState.error?.message);
@@ -52,6 +53,9 @@ export function AccountForm(props: AccountFormProps): ReactElement {
       banner={<SyncBanner />}
       footer={<Button label={t(person ? 'common.save' : 'accounts.create')} onPress={() => submit()} />}
     >
+      {discardEarlier && (
+        <Banner text={t('accounts.unsaved')} action={{ label: t('accounts.discard'), onPress: discardEarlier }} />
+      )}
       <ControlledTextField
         control={control}
         name="displayName"

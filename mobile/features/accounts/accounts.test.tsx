@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openOfflineAccount, renderSignedIn, sampleUser } from '@/features/sync/testing/renderSignedIn';
+import { ESSENTIAL } from '@/services/sync/readCache';
 import { AccountScreen } from './AccountScreen';
 import { AddressDialog } from './AddressDialog';
 
@@ -13,8 +14,9 @@ const luis = {
   lastSyncAt: '2027-01-05T16:30:00.000Z',
 };
 
-async function openForm(id, reads = {}) {
-  const account = await openOfflineAccount({ user: admin, reads: { '/users': { users: [admin, luis] }, ...reads } });
+async function openForm(id) {
+  const account = await openOfflineAccount({ user: admin, reads: { '/users': { users: [admin, luis] } } });
+  await account.read(`${ESSENTIAL}users`, (api) => api.get('/users'));
   const view = renderSignedIn(<AccountScreen />, account, { params: { id } });
   await screen.findByLabelText('Name');
   return { account, view, payloads: () => account.queue.entries().map(({ op }) => op.payload) };
@@ -33,6 +35,8 @@ test('a known e-mail is refused in the form, whatever its case, and the typing s
   view.unmount();
   renderSignedIn(<AccountScreen />, account, { params: { id: 'new' } });
   await screen.findByDisplayValue('Mai Nguyen');
+  press('Discard them');
+  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
 });
 
 test('a correction sends only what was edited', async () => {

@@ -28,6 +28,8 @@ interface AccountFormState {
   form: UseFormReturn<AccountFields>;
   /** Keeps typing through Back and a kill. */
   keep(typed: Partial<AccountFields>): void;
+  /** Set while the form shows typing from an earlier visit, which must not pass for what is stored. */
+  discardEarlier?: () => void;
   /** Shows beside its field why the accounts known here would refuse these values. */
   check(values: AccountFields): boolean;
   save(values: AccountFields): Promise<boolean>;
@@ -51,6 +53,7 @@ export function useAccountForm({ people, person, refused }: AccountFormProps): A
   const stored = { ...BLANK, ...edits(BLANK, person ?? {}) };
   const draft = useDraft(`account/${refused?.id ?? person?.id ?? 'new'}`, () => edits(stored, refused?.payload ?? {}));
   const [opening] = useState(stored);
+  const [hasEarlier, setHasEarlier] = useState(!refused && Object.keys(draft.value).length > 0);
   const form = useForm({ resolver: zodResolver(accountFormSchema), defaultValues: { ...opening, ...draft.value } });
 
   const actionFor = (values: AccountFields): AccountAction =>
@@ -58,8 +61,15 @@ export function useAccountForm({ people, person, refused }: AccountFormProps): A
       ? { kind: 'user.update', payload: { userId, ...edits(opening, values) } }
       : { kind: 'user.create', payload: { userId, locale, ...values } };
 
+  function discardEarlier(): void {
+    draft.clear();
+    form.reset(opening);
+    setHasEarlier(false);
+  }
+
   return {
     form,
+    discardEarlier: hasEarlier ? discardEarlier : undefined,
     keep: (typed) => draft.set(edits(opening, { ...form.getValues(), ...typed })),
     check(values) {
       const outcome = applyAccountOp(people, { ...actionFor(values), id: userId, createdAt: account.clock.now() });

@@ -12,10 +12,11 @@ function sortedByName(people: readonly User[]): User[] {
 }
 
 /** For admins: every account by name, disabled ones included, with the changes that wait on this device. */
-export function usePeople(): { people: User[]; read: ServerRead<{ users: User[] }> } {
+export function usePeople(enabled = true): { people: User[]; read: ServerRead<{ users: User[] }> } {
   const read = useServerRead<{ users: User[] }>({
     name: `${ESSENTIAL}users`,
     topics: ['accounts'],
+    enabled,
     fetch: (api) => api.get('/users'),
   });
   const ops = useOpsNewerThan(read.mark);

@@ -10,7 +10,7 @@ import { capitalized, useCompanyTime } from '@/features/sync/useCompanyTime';
 import type { QueueEntry } from '@/services/sync/queueEntry';
 import { describeChange } from './describeChange';
 
-export function ChangeCard({ entry, clientName }: { entry: QueueEntry; clientName?: string }): ReactElement {
+export function ChangeCard({ entry, about }: { entry: QueueEntry; about?: string }): ReactElement {
   const { t } = useTranslation();
   const { queue } = useAccount();
   const { date, dateOf, time } = useCompanyTime();
@@ -21,7 +21,7 @@ export function ChangeCard({ entry, clientName }: { entry: QueueEntry; clientNam
 
   return (
     <Card title={title} testID="change">
-      <IconRow icon="time-outline" text={clientName ? `${when} · ${clientName}` : when} />
+      <IconRow icon="time-outline" text={about ? `${when} · ${about}` : when} />
       {text ? (
         <AppText tone="second" selectable>
           {text}

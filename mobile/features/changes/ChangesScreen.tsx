@@ -9,10 +9,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { showToast } from '@/components/showToast';
+import { usePeople } from '@/features/accounts/usePeople';
 import { useAccount } from '@/features/sync/useAccount';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useQueueEntries } from '@/features/sync/useQueue';
 import { isWaitingChange } from '@/services/sync/queueEntry';
+import { useAppSelector } from '@/store/hooks';
 import { makeStyles } from '@/theme/makeStyles';
 import { ChangeCard } from './ChangeCard';
 import { changeRows, type ChangeRow } from './changeRows';
@@ -23,7 +25,8 @@ export function ChangesScreen(): ReactElement {
   const { sender, work } = useAccount();
   const isOnline = useIsOnline();
   const entries = useQueueEntries();
-  const rows = changeRows(entries, useSyncExternalStore(work.subscribe, work.days));
+  const { people } = usePeople(useAppSelector((state) => state.session.user?.role === 'admin'));
+  const rows = changeRows(entries, useSyncExternalStore(work.subscribe, work.days), people);
 
   async function sendNow(): Promise<void> {
     await sender.checkIn();
@@ -33,7 +36,7 @@ export function ChangesScreen(): ReactElement {
   const renderRow = ({ item }: { item: ChangeRow }): ReactElement => (
     <View style={styles.row}>
       {item.type === 'change' ? (
-        <ChangeCard entry={item.entry} clientName={item.clientName} />
+        <ChangeCard entry={item.entry} about={item.about} />
       ) : (
         <>
           <SectionTitle title={t(`changes.groups.${item.group}`)} right={String(item.count)} />

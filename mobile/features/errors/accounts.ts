@@ -12,6 +12,7 @@ export const en: Texts = {
   email_taken: 'An account with this e-mail address already exists',
   name_required: 'Enter the name',
   name_too_long: 'A name can have up to 80 characters',
+  last_admin: 'The company must keep one active administrator. Appoint another one first.',
 };
 
 export const fr: Texts = {
@@ -24,4 +25,5 @@ export const fr: Texts = {
   email_taken: 'Un compte existe déjà avec cette adresse e-mail',
   name_required: 'Saisissez le nom',
   name_too_long: 'Un nom est limité à 80 caractères',
+  last_admin: 'L’entreprise doit garder un administrateur actif. Nommez-en d’abord un autre.',
 };
