@@ -22,9 +22,13 @@ export interface ScheduleOutcome {
 export const UNSENT: Instant = toInstant(0);
 
 /** Whether somebody else has written since `base`. One's own writes never count, however many there were. */
+export function othersWroteSince(current: Version, base: Instant | undefined, actorId: string): boolean {
+  const othersAt = current.updatedBy === actorId ? current.othersUpdatedAt : current.updatedAt;
+  return !!base && !!othersAt && base < othersAt;
+}
+
 export function isStale(current: Version, base: Instant | undefined, context: ScheduleContext): boolean {
-  const othersAt = current.updatedBy === context.actorId ? current.othersUpdatedAt : current.updatedAt;
-  return !!context.server && !!base && !!othersAt && base < othersAt;
+  return !!context.server && othersWroteSince(current, base, context.actorId);
 }
 
 /** Whether the edit began from a record that the server once had. */

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { selectedButton } from '@/components/selectedButton';
+import { Touchable } from '@/components/Touchable';
+import { makeStyles } from '@/theme/makeStyles';
+import { useTheme } from '@/theme/useTheme';
+import { STATE_TONES, stateLabel } from '../StatePill';
+import type { Entry } from '../useSchedule';
+import { dotted, tasksText } from '../words';
+
+interface GridTileProps {
+  entry: Entry;
+  /** Whose row and which column it is in, for screen readers. */
+  place: string;
+  selected: boolean;
+  onPress(): void;
+}
+
+export function GridTile({ entry, place, selected, onPress }: GridTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { assignment, progress, state } = entry;
+  const { clientName, startTime, repeatId, unseen } = assignment;
+  const tone = STATE_TONES[state];
+  const { text, ground } = useTheme().tones[tone];
+  const status = stateLabel(entry, t);
+  const marks = dotted(repeatId && t('schedule.repeats'), unseen && t('schedule.notSeen'));
+  return (
+    <Touchable
+      testID="assignment"
+      aria-label={dotted(clientName, startTime, status, tasksText(entry, t), marks, place)}
+      {...selectedButton(selected)}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: ground, borderLeftColor: text }, selected && styles.selected]}
+    >
+      <View style={styles.line}>
+        <AppText variant="caption" tone="second" numberOfLines={1} style={styles.time}>
+          {startTime}
+        </AppText>
+        {unseen && <Icon name="eye-off-outline" size={14} tone="second" />}
+        {repeatId && <Icon name="repeat" size={14} tone="second" />}
+      </View>
+      <AppText variant="badge" numberOfLines={2}>
+        {clientName}
+      </AppText>
+      {state !== 'to_do' && (
+        <AppText variant="badge" tone={tone}>
+          {dotted(status, !!progress?.total && `${progress.done}/${progress.total}`)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  tile: {
+    minHeight: size.target,
+    paddingVertical: space.xs,
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    borderLeftWidth: 3,
+  },
+  selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  time: { flex: 1 },
+}));

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { LocalDate } from '@domain/fields';
+import { needsAttention } from '@domain/schedule/progress';
+import { AppText } from '@/components/AppText';
+import { CountBadge } from '@/components/CountBadge';
+import { selectedButton } from '@/components/selectedButton';
+import { Touchable } from '@/components/Touchable';
+import { capitalized, useCompanyTime, useToday } from '@/features/sync/useCompanyTime';
+import { makeStyles } from '@/theme/makeStyles';
+import type { Entry } from '../useSchedule';
+
+interface WeekStripProps {
+  dates: LocalDate[];
+  entries: Entry[];
+  value: LocalDate;
+  onChange(date: LocalDate): void;
+}
+
+/** Seven days share one line whatever the text size. */
+const MAX_TEXT_SCALE = 1.2;
+
+export function WeekStrip({ dates, entries, value, onChange }: WeekStripProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const time = useCompanyTime();
+  const today = useToday();
+  return (
+    <View role="group" aria-label={t('schedule.board.days')} style={styles.strip}>
+      {dates.map((date) => {
+        const ofDay = entries.filter(({ assignment }) => assignment.date === date);
+        const toCheck = ofDay.filter(({ state }) => needsAttention(state)).length;
+        const facts = [
+          time.date(date, 'weekdayAndMonth'),
+          date === today && t('common.today'),
+          t('schedule.assignments', { count: ofDay.length }),
+          toCheck > 0 && t('schedule.board.toCheck', { count: toCheck }),
+        ];
+        const text = { tone: date === value ? 'onPrimary' : 'main', maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
+        return (
+          <Touchable
+            key={date}
+            aria-label={facts.filter(Boolean).join(', ')}
+            {...selectedButton(date === value)}
+            onPress={() => onChange(date)}
+            style={[styles.day, date === today && styles.today, date === value && styles.selected]}
+          >
+            <AppText variant="caption" numberOfLines={1} {...text}>
+              {capitalized(time.date(date, 'weekday')).replace('.', '')}
+            </AppText>
+            <AppText variant="strong" {...text}>
+              {Number(date.slice(8))}
+            </AppText>
+            <View style={styles.badge}>
+              <CountBadge count={toCheck} />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  strip: { flexDirection: 'row', gap: 2, marginHorizontal: -space.xs },
+  day: {
+    flex: 1,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  today: { borderWidth: 2, borderColor: colors.primary },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  badge: { position: 'absolute', top: -12, right: 0 },
+}));

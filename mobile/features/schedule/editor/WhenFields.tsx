@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { LocalDate } from '@domain/fields';
+import { weekdayOf } from '@domain/time/calendar';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { ControlledTextField } from '@/components/ControlledTextField';
+import { DateField } from '@/components/DateField';
+import { Field } from '@/components/Field';
+import { IconRow } from '@/components/IconRow';
+import { SwitchRow } from '@/components/SwitchRow';
+import { capitalized, useCompanyTime, useToday } from '@/features/sync/useCompanyTime';
+import { dotted, weekdayLabel } from '../words';
+import type { Subject } from './editorSubject';
+import { plannedDates, type EditorValues } from './editorValues';
+import { useEditorValues, useFaultOf, useSetValues } from './useEditorForm';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+function RhythmFields({ slotDate }: { slotDate?: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<EditorValues>();
+  const { language, date } = useCompanyTime();
+  const values = useEditorValues();
+  const setValues = useSetValues();
+  const dates = plannedDates(values, useToday(), slotDate) ?? [];
+  const toggled = (weekday: number): number[] =>
+    WEEKDAYS.filter((day) => values.weekdays.includes(day) !== (day === weekday));
+  return (
+    <>
+      <Field label={t('schedule.editor.weekdays')} error={useFaultOf('weekdays')}>
+        <ChipRow role="group" aria-label={t('schedule.editor.weekdays')}>
+          {WEEKDAYS.map((weekday) => (
+            <Chip
+              key={weekday}
+              label={capitalized(weekdayLabel(weekday, 'weekday', language))}
+              accessibilityLabel={weekdayLabel(weekday, 'weekdayName', language)}
+              selected={values.weekdays.includes(weekday)}
+              onPress={() => setValues({ weekdays: toggled(weekday) })}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <ControlledTextField
+        control={control}
+        name="everyWeeks"
+        inputMode="numeric"
+        label={t('schedule.editor.everyWeeks')}
+      />
+      <DateField
+        label={t('schedule.editor.until')}
+        placeholder={t('schedule.editor.noEnd')}
+        value={values.until || undefined}
+        min={slotDate ?? values.date}
+        error={useFaultOf('until')}
+        onChange={(until) => setValues({ until })}
+        onClear={() => setValues({ until: '' })}
+      />
+      {dates.length > 0 && (
+        <IconRow
+          icon="repeat"
+          text={t('schedule.editor.nextDates', { dates: dotted(...dates.map((one) => date(one, 'short'))) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function WhenFields({ subject: { entry, repeat } }: { subject: Subject }): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<EditorValues>();
+  const today = useToday();
+  const { date, repeats } = useEditorValues();
+  const setValues = useSetValues();
+  // Becoming a repeat replaces the single assignment, which must then be neither started nor past.
+  const mayRepeat = !entry || (!entry.assignment.repeatId && !entry.progress && entry.assignment.date >= today);
+  return (
+    <>
+      {!(repeat && repeats) && (
+        <DateField
+          label={repeats ? t('schedule.editor.firstDate') : t('schedule.editor.date')}
+          value={date}
+          min={repeats ? today : undefined}
+          onChange={(chosen) => setValues({ date: chosen })}
+        />
+      )}
+      <ControlledTextField
+        control={control}
+        name="startTime"
+        label={t('schedule.editor.startTime')}
+        placeholder="08:30"
+        autoCorrect={false}
+      />
+      {!repeat && (mayRepeat || repeats) && (
+        <SwitchRow
+          label={t('schedule.editor.repeat')}
+          value={repeats}
+          onChange={(on) => setValues({ repeats: on, weekdays: [weekdayOf(date)] })}
+        />
+      )}
+      {repeats && <RhythmFields slotDate={repeat?.slotDate} />}
+    </>
+  );
+}
