@@ -11,7 +11,25 @@ export interface ToastContent {
 const BRIEF_MS = 3500;
 const TIME_TO_ACT_MS = 6000;
 
+let held: { latest?: ToastContent } | undefined;
+
+/** Keeps notices off the screen while somebody else holds the phone. Returns what ends that and shows the latest. */
+export function holdToasts(): () => void {
+  const hold: typeof held = {};
+  held = hold;
+  Toast.hide();
+  return () => {
+    if (held === hold) held = undefined;
+    if (hold.latest) showToast(hold.latest);
+  };
+}
+
 export function showToast(content: ToastContent): void {
+  // A failed save names nobody, and must be seen at once.
+  if (held && (content.tone !== 'error' || content.onPress)) {
+    held.latest = content;
+    return;
+  }
   const visibilityTime = content.onPress || content.tone === 'error' ? TIME_TO_ACT_MS : BRIEF_MS;
   Toast.show({ type: 'notice', props: content, visibilityTime });
 }

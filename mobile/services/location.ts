@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 import type { Fix } from './sync/device';
 import { createSignal } from './sync/signal';
 
@@ -6,6 +7,21 @@ import { createSignal } from './sync/signal';
 export type LocationProblem = 'refused' | 'switched_off';
 
 export const locationProblems = createSignal<LocationProblem | undefined>();
+
+let latestProblem: LocationProblem | undefined;
+locationProblems.subscribe((problem) => (latestProblem = problem));
+
+export const locationProblem = (): LocationProblem | undefined => latestProblem;
+export const dismissLocationProblem = (): void => locationProblems.emit(undefined);
+
+/** Undefined in a browser, where a page cannot open the settings. */
+export const openLocationSettings = Platform.select<(problem: LocationProblem) => Promise<void>>({
+  ios: () => Linking.openSettings(),
+  android: (problem) =>
+    problem === 'switched_off'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+});
 
 const FRESH_FIX: Location.LocationOptions & { maximumAge: number } = {
   accuracy: Location.Accuracy.High,

@@ -1,6 +1,32 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatMinutes } from '@domain/time/format';
+import { isOpen } from '@domain/work/callFacts';
 import type { ServiceCall } from '@domain/work/records';
+import { Card } from '@/components/Card';
+import { IconRow } from '@/components/IconRow';
+import { ProgressBar } from '@/components/ProgressBar';
+import { StatusPill } from '@/components/StatusPill';
+import { useCompanyTime } from '@/features/sync/useCompanyTime';
+import { callStatus, countsTime, taskProgress } from './callStatus';
+import { useCallMinutes } from './useCallMinutes';
 
-export function CallCard(_props: { call: ServiceCall; onPress(): void }): ReactElement | null {
-  return null;
+export function CallCard({ call, onPress }: { call: ServiceCall; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { time } = useCompanyTime();
+  const minutes = useCallMinutes(call);
+  const progress = taskProgress(call.tasks);
+  const tasks = t('calls.taskCount', progress);
+  const outcome = countsTime(call)
+    ? [formatMinutes(minutes), ...(progress.count > 0 ? [tasks] : [])]
+    : [t(`calls.closeReason.${call.closeReason ?? 'other'}`)];
+  return (
+    <Card title={call.clientName} aside={<StatusPill {...callStatus(call, t)} />} onPress={onPress}>
+      <IconRow
+        icon={call.status === 'validated' ? 'checkmark-circle-outline' : 'time-outline'}
+        text={[time(call.steps[0].at), ...outcome].join(' · ')}
+      />
+      {isOpen(call) && progress.count > 0 && <ProgressBar done={progress.done} total={progress.count} label={tasks} />}
+    </Card>
+  );
 }

@@ -1,8 +1,89 @@
-import type { ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button, type ButtonProps } from '@/components/Button';
+import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { CallCard } from '@/features/calls/CallCard';
+import { callPath } from '@/features/calls/callRoutes';
+import { TodaySchedule } from '@/features/schedule/TodaySchedule';
+import { errorText, saved } from '@/features/sync/errorText';
+import { SyncBanner } from '@/features/sync/SyncBanner';
+import { useAccount } from '@/features/sync/useAccount';
+import { capitalized, useCompanyTime, useToday } from '@/features/sync/useCompanyTime';
+import { haptics } from '@/services/haptics';
+import { useAppSelector } from '@/store/hooks';
+import { ActiveDayCard, EarlierDayRow, EndedDayCard, IdleDayCard } from './DayCards';
+import { EndDayDialog } from './EndDayDialog';
+import { LeftOpenBanner } from './LeftOpenBanner';
+import { LocationBanner } from './LocationBanner';
+import { todaysWork } from './todaysWork';
+import { UnsentReminder } from './UnsentReminder';
+import { useWorkday } from './useWorkday';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('shell.tabs.today')} />;
+  const { work, sender } = useAccount();
+  const queries = useQueryClient();
+  const { date, timeZone } = useCompanyTime();
+  const today = useToday();
+  const name = useAppSelector((state) => state.session.user?.displayName.split(' ')[0]);
+  const { days, read, activeDay, isUnknown, isLeftOpen } = useWorkday();
+  const { endedDays, calls } = todaysWork(days, today, timeZone);
+  const [endingId, setEndingId] = useState<string>();
+  const askToEnd = (): void => setEndingId(activeDay?.id);
+  const justEnded = activeDay ? undefined : endedDays[0];
+
+  async function start(): Promise<void> {
+    if (await saved(work.startWorkday())) haptics.success();
+  }
+
+  function nextAction(): ButtonProps {
+    if (isLeftOpen) return { label: t('today.end.action'), onPress: askToEnd };
+    if (activeDay) return { label: t('calls.new.title'), icon: 'add', onPress: () => router.push('/call/new') };
+    if (justEnded?.date === today) return { label: t('today.startAgain'), variant: 'outline', onPress: start };
+    return { label: t('today.start'), icon: 'play-outline', onPress: start };
+  }
+
+  return (
+    <Screen
+      title={t('today.hello', { name })}
+      subtitle={capitalized(date(today, 'weekdayAndMonth'))}
+      pageTitle={t('shell.tabs.today')}
+      banner={<SyncBanner />}
+      // One button whatever it says, so that a double tap on Start workday does not also open a new call.
+      footer={!isUnknown && <Button {...nextAction()} />}
+      onRefresh={() => Promise.all([sender.send(), queries.refetchQueries({ type: 'active' })])}
+    >
+      {read.state === 'error' && (
+        <Banner
+          tone="error"
+          text={t('common.errorTitle')}
+          detail={errorText(read.error)}
+          action={{ label: t('common.retry'), onPress: read.refresh }}
+        />
+      )}
+      {activeDay && isLeftOpen && <LeftOpenBanner day={activeDay} />}
+      {activeDay && <ActiveDayCard day={activeDay} onEnd={isLeftOpen ? undefined : askToEnd} />}
+      {justEnded && <EndedDayCard day={justEnded} />}
+      {!activeDay && !justEnded && (isUnknown ? <LoadingState /> : <IdleDayCard />)}
+      {endedDays.map((day) => day !== justEnded && <EarlierDayRow key={day.id} day={day} />)}
+      {!activeDay && days.length > 0 && <UnsentReminder />}
+      <LocationBanner />
+
+      {(activeDay || calls.length > 0) && <SectionTitle title={t('today.calls')} />}
+      {activeDay && calls.length === 0 && <AppText tone="quiet">{t('today.noCalls')}</AppText>}
+      {calls.map((call) => (
+        <CallCard key={call.id} call={call} onPress={() => router.push(callPath(call.id))} />
+      ))}
+      <TodaySchedule />
+      {activeDay && activeDay.id === endingId && (
+        <EndDayDialog day={activeDay} onClose={() => setEndingId(undefined)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,78 @@
 import type { Translation } from '@/i18n/translation';
 
-export const en = {};
+export const en = {
+  hello: 'Hello, {{name}}',
+  start: 'Start workday',
+  startAgain: 'Start another workday',
+  notStarted: 'Ready when you are',
+  notStartedDetail: 'Your location is recorded only when you start or end your workday, and at each step of a call.',
+  startedAt: 'Started at {{time}}',
+  startedOn: 'Started {{date}} at {{time}}',
+  ended: 'Workday ended · {{span}}',
+  earlier: 'Earlier: {{span}} · {{time}}',
+  callCount_one: '{{count}} service call',
+  callCount_other: '{{count}} service calls',
+  calls: 'Service calls',
+  noCalls: 'None yet. Start one when you arrive at a client’s.',
+  leftOpen: 'Your workday of {{date}} is still open',
+  leftOpenDetail: 'End it with the time you really stopped, or today’s work will count in it.',
+  unsent: 'Your work is saved on this phone',
+  unsentDetail: 'Open the app again where there is signal, so that it is sent.',
+  end: {
+    action: 'End workday',
+    title: 'End your workday?',
+    message: 'It has lasted {{time}}. This cannot be undone.',
+  },
+  blocked: {
+    title_one: 'A call is still open',
+    title_other: '{{count}} calls are still open',
+    message_one: 'Have it signed, or close it, before you end your workday.',
+    message_other: 'Have them signed, or close them, before you end your workday.',
+  },
+  location: {
+    title: 'Saved without your location',
+    refused: 'To record it next time, allow this app to use your location while it is in use.',
+    switched_off: 'To record it next time, switch on location in your phone’s settings.',
+    browser: 'To record it next time, allow location for this site in your browser’s settings.',
+    openSettings: 'Open settings',
+  },
+};
 
-export const fr: Translation<typeof en> = {};
+export const fr: Translation<typeof en> = {
+  hello: 'Bonjour {{name}}',
+  start: 'Commencer la journée',
+  startAgain: 'Commencer une autre journée',
+  notStarted: 'Journée à commencer',
+  notStartedDetail:
+    'Votre position n’est enregistrée qu’au début et à la fin de la journée, et à chaque étape d’une intervention.',
+  startedAt: 'Depuis {{time}}',
+  startedOn: 'Depuis {{date}} à {{time}}',
+  ended: 'Journée terminée · {{span}}',
+  earlier: 'Plus tôt : {{span}} · {{time}}',
+  callCount_one: '{{count}} intervention',
+  callCount_other: '{{count}} interventions',
+  calls: 'Interventions',
+  noCalls: 'Aucune pour l’instant. Démarrez-en une en arrivant chez un client.',
+  leftOpen: 'Votre journée du {{date}} est restée ouverte',
+  leftOpenDetail: 'Terminez-la en indiquant l’heure réelle, sinon le travail d’aujourd’hui y sera compté.',
+  unsent: 'Votre travail est enregistré sur ce téléphone',
+  unsentDetail: 'Rouvrez l’application là où il y a du réseau pour qu’il soit envoyé.',
+  end: {
+    action: 'Terminer la journée',
+    title: 'Terminer votre journée ?',
+    message: 'Elle a duré {{time}}. Cette action est définitive.',
+  },
+  blocked: {
+    title_one: 'Une intervention est encore ouverte',
+    title_other: '{{count}} interventions sont encore ouvertes',
+    message_one: 'Faites-la signer ou clôturez-la avant de terminer votre journée.',
+    message_other: 'Faites-les signer ou clôturez-les avant de terminer votre journée.',
+  },
+  location: {
+    title: 'Enregistré sans votre position',
+    refused: 'Pour la prochaine fois, autorisez l’application à accéder à votre position lorsqu’elle est ouverte.',
+    switched_off: 'Pour la prochaine fois, activez la localisation dans les réglages du téléphone.',
+    browser: 'Pour la prochaine fois, autorisez la localisation pour ce site dans les réglages du navigateur.',
+    openSettings: 'Ouvrir les réglages',
+  },
+};

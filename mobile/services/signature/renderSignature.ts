@@ -1,5 +1,6 @@
 import type { Drawing } from '../sync/device';
+import { loadInk } from './loadInk';
 
-export async function renderSignature(_drawing: Drawing): Promise<Uint8Array> {
-  throw new Error('Signatures cannot be drawn yet.');
+export async function renderSignature(drawing: Drawing): Promise<Uint8Array> {
+  return (await loadInk()).paintPng(drawing);
 }

@@ -1,0 +1,1 @@
+export { TimeReviewScreen as default } from '@/features/calls/review/TimeReviewScreen';

@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findCall } from '@domain/work/applyWorkOp';
+import { isOpen } from '@domain/work/callFacts';
+import type { ServiceCall } from '@domain/work/records';
+import { Screen } from '@/components/Screen';
+import { homeOf } from '@/features/shell/homeOf';
+import { ReadFallback } from '@/features/sync/ReadFallback';
+import { SyncBanner } from '@/features/sync/SyncBanner';
+import { useServerRead, type ServerRead } from '@/features/sync/useServerRead';
+import { useWork } from '@/features/sync/useWork';
+import { useAppSelector } from '@/store/hooks';
+import { CallRecord } from './CallRecord';
+import { callStatus } from './callStatus';
+import { CallDetail } from './detail/CallDetail';
+
+/** The employee's own open call can be worked on. Any other call is read-only. */
+export function CallScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const role = useAppSelector((state) => state.session.user?.role);
+  return role === 'employee' ? <OwnCall key={id} id={id} /> : <FetchedCall id={id} />;
+}
+
+function OwnCall({ id }: { id: string }): ReactElement {
+  const { days, read } = useWork();
+  const found = findCall(days, id);
+  if (!found) return <FetchedCall id={id} />;
+  return isOpen(found.call) ? <CallDetail {...found} /> : <ReadOnlyCall call={found.call} read={read} />;
+}
+
+function FetchedCall({ id }: { id: string }): ReactElement {
+  const read = useServerRead<ServiceCall>({
+    name: `call/${id}`,
+    topics: ['work'],
+    fetch: (api) => api.get(`/calls/${encodeURIComponent(id)}`),
+  });
+  return <ReadOnlyCall call={read.data} read={read} />;
+}
+
+function ReadOnlyCall({ call, read }: { call?: ServiceCall; read: ServerRead<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const user = useAppSelector((state) => state.session.user);
+  return (
+    <Screen
+      title={call?.clientName ?? t('calls.title')}
+      subtitle={call && callStatus(call, t).label}
+      backTo={homeOf(user)}
+      banner={<SyncBanner />}
+      onRefresh={read.refresh}
+    >
+      {call ? <CallRecord call={call} /> : <ReadFallback read={read} />}
+    </Screen>
+  );
+}
