@@ -36,10 +36,10 @@ test('of 1,000 waiting changes few are drawn, and all arrive', async ({ company,
   await expect(page.getByText('Note 1', { exact: true })).toBeVisible();
   await expect(page.getByText('1000', { exact: true })).toBeVisible();
   expect(await page.getByTestId('change').count()).toBeLessThan(40);
-  await page.getByRole('button', { name: t('changes.sendNow') }).click();
-  await expect(page.getByText(t('changes.stillWaiting'))).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'changes-waiting');
+  await page.getByRole('button', { name: t('changes.sendNow') }).click();
+  await expect(page.getByText(t('changes.stillWaiting'))).toBeVisible();
 
   await page.unroute('**/sync');
   await expect(page.getByText(t('changes.nothingWaits'))).toBeVisible({ timeout: 60_000 });
