@@ -19,6 +19,8 @@ async function createAccount(page, t, name, email) {
 
 test('an admin creates, disables and enables accounts', async ({ admin, employee, openPhone, t }) => {
   await employee.send('workday.start', { workdayId: randomUUID() });
+  const visit = { date: '2026-11-05', clientName: 'Garage Perrin', address: '1 rue Haute', tasks: [] };
+  await admin.send('assignment.save', { ...visit, assignmentId: randomUUID(), userId: employee.id });
   const page = await openPhone(admin, { path: '/admin-profile' });
   await button(page, /^Accounts/).click();
   await createAccount(page, t, 'Luis Ferreira', employee.email.toUpperCase());
@@ -37,8 +39,12 @@ test('an admin creates, disables and enables accounts', async ({ admin, employee
   await button(page, t('accounts.disable')).click();
   await expect(page.getByText(t('accounts.dayOpen'))).toBeVisible();
   await expect(page.getByText(/^Last sync: 4 November at 08:0/)).toBeVisible();
+  await expect(page.getByText(t('schedule.still.title', { count: 1 }))).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'account-disable');
+  await button(page, t('schedule.cover.title')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, t('common.back')).click();
   await button(page, t('accounts.disableConfirm')).click();
   await expect.poll(async () => (await employee.get('/me')).status).toBe(401);
   await shot(page, 'account-disabled');

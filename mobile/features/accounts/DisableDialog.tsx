@@ -6,6 +6,7 @@ import { Dialog } from '@/components/Dialog';
 import { StillAssigned } from '@/features/schedule/StillAssigned';
 import { useAccount } from '@/features/sync/useAccount';
 import { OpenDayWarning } from './OpenDayWarning';
+import { useIsInFront } from './useIsInFront';
 import { useWhen } from './useWhen';
 
 interface DisableDialogProps {
@@ -16,6 +17,7 @@ interface DisableDialogProps {
 
 export function DisableDialog({ person, onConfirm, onClose }: DisableDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isInFront = useIsInFront();
   const { userId, stale } = useAccount();
   const when = useWhen();
   const { id, displayName: name, lastSyncAt } = person;
@@ -24,7 +26,7 @@ export function DisableDialog({ person, onConfirm, onClose }: DisableDialogProps
 
   return (
     <Dialog
-      visible
+      visible={isInFront}
       icon="ban-outline"
       tone="error"
       title={t('accounts.disableTitle', { name })}

@@ -4,6 +4,7 @@ import type { Role, User } from '@domain/accounts/user';
 import { Dialog } from '@/components/Dialog';
 import { StillAssigned } from '@/features/schedule/StillAssigned';
 import { OpenDayWarning } from './OpenDayWarning';
+import { useIsInFront } from './useIsInFront';
 
 interface RoleDialogProps {
   person: User;
@@ -14,10 +15,11 @@ interface RoleDialogProps {
 
 export function RoleDialog({ person, role, onConfirm, onClose }: RoleDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isInFront = useIsInFront();
   const change = role === 'admin' ? 'promote' : 'demote';
   return (
     <Dialog
-      visible
+      visible={isInFront}
       icon="key-outline"
       title={t(`accounts.${change}Title`, { name: person.displayName })}
       message={t(`accounts.${change}Text`)}
