@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { haptics } from '@/services/haptics';
-
-const UNTOUCHABLE = { pointerEvents: 'none' } as const;
 
 /** A disabled button that still answers a tap, so that its form can say what is missing. */
 export function GuardedButton({ onRefused, ...button }: ButtonProps & { onRefused(): unknown }): ReactElement {
@@ -13,10 +11,11 @@ export function GuardedButton({ onRefused, ...button }: ButtonProps & { onRefuse
   }
 
   return (
-    <View onStartShouldSetResponder={() => !!button.disabled} onResponderRelease={refuse}>
-      <View style={button.disabled && UNTOUCHABLE}>
-        <Button {...button} />
-      </View>
+    <View>
+      <Button {...button} />
+      {button.disabled && (
+        <Pressable accessible={false} tabIndex={-1} aria-hidden style={StyleSheet.absoluteFill} onPress={refuse} />
+      )}
     </View>
   );
 }

@@ -25,6 +25,8 @@ import { todaysWork } from './todaysWork';
 import { UnsentReminder } from './UnsentReminder';
 import { useWorkday } from './useWorkday';
 
+const newCall = (): void => router.push('/call/new');
+
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { work, sender } = useAccount();
@@ -44,7 +46,7 @@ export function TodayScreen(): ReactElement {
 
   function nextAction(): ButtonProps {
     if (isLeftOpen) return { label: t('today.end.action'), onPress: askToEnd };
-    if (activeDay) return { label: t('calls.new.title'), icon: 'add', onPress: () => router.push('/call/new') };
+    if (activeDay) return { label: t('calls.new.title'), icon: 'add', onPress: newCall };
     if (justEnded?.date === today) return { label: t('today.startAgain'), variant: 'outline', onPress: start };
     return { label: t('today.start'), icon: 'play-outline', onPress: start };
   }
@@ -67,7 +69,9 @@ export function TodayScreen(): ReactElement {
           action={{ label: t('common.retry'), onPress: read.refresh }}
         />
       )}
-      {activeDay && isLeftOpen && <LeftOpenBanner day={activeDay} />}
+      {activeDay && isLeftOpen && (
+        <LeftOpenBanner day={activeDay} action={{ label: t('today.stillWorking'), onPress: newCall }} />
+      )}
       {activeDay && <ActiveDayCard day={activeDay} onEnd={isLeftOpen ? undefined : askToEnd} />}
       {justEnded && <EndedDayCard day={justEnded} />}
       {!activeDay && !justEnded && (isUnknown ? <LoadingState /> : <IdleDayCard />)}

@@ -16,6 +16,7 @@ export const en = {
   noCalls: 'None yet. Start one when you arrive at a client’s.',
   leftOpen: 'Your workday of {{date}} is still open',
   leftOpenDetail: 'End it with the time you really stopped, or today’s work will count in it.',
+  stillWorking: 'Still on that shift? Start a call',
   unsent: 'Your work is saved on this phone',
   unsentDetail: 'Open the app again where there is signal, so that it is sent.',
   end: {
@@ -55,6 +56,7 @@ export const fr: Translation<typeof en> = {
   noCalls: 'Aucune pour l’instant. Démarrez-en une en arrivant chez un client.',
   leftOpen: 'Votre journée du {{date}} est restée ouverte',
   leftOpenDetail: 'Terminez-la en indiquant l’heure réelle, sinon le travail d’aujourd’hui y sera compté.',
+  stillWorking: 'Toujours en service ? Démarrer une intervention',
   unsent: 'Votre travail est enregistré sur ce téléphone',
   unsentDetail: 'Rouvrez l’application là où il y a du réseau pour qu’il soit envoyé.',
   end: {

@@ -46,7 +46,7 @@ export function StatedStopFields({ form, values, lastWorkAt }: StatedStopFieldsP
         control={form.control}
         name="time"
         label={t('calls.stop.time')}
-        placeholder="17:30"
+        placeholder="hh:mm"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         hint={t('calls.stop.lastWork', { time: lastWork })}
