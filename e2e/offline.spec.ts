@@ -28,7 +28,7 @@ test('a whole day offline, with the app reopened twice, arrives once', async ({ 
   await app.tap('today.start');
   await app.startCall(CLIENT);
   await advance(40);
-  await page.goto('/');
+  await page.reload();
   await app.finish();
   await app.tap('common.continue');
   await app.rate(5);
@@ -42,7 +42,7 @@ test('a whole day offline, with the app reopened twice, arrives once', async ({ 
   await shot(page, 'today-unsent');
 
   // The signature is now drawn and uploaded by an app in which the pad was never opened.
-  await page.goto('/');
+  await page.reload();
   await expect(app.text(t('sync.offlineWaiting', { count: 5 }))).toBeVisible();
   await goOnline(page);
   await expect

@@ -93,7 +93,13 @@ test('End workday is blocked by a call that awaits sign-off, names it and opens 
   expect(await storedDays(employee)).toMatchObject([{ status: 'active' }]);
 });
 
-test('yesterday’s forgotten call and day ask for their real times', async ({ employee, company, openPhone, t }) => {
+test('yesterday’s forgotten call and day ask for their real times', async ({
+  employee,
+  company,
+  openPhone,
+  advance,
+  t,
+}) => {
   await callUnderWay(employee);
   company.advance(24 * 60);
   const page = await openPhone(employee);
@@ -108,6 +114,7 @@ test('yesterday’s forgotten call and day ask for their real times', async ({ e
   await expect(app.dialog).toContainText('You recorded work until Wed 4 Nov 08:00');
   await expect(app.dialog).toContainText(t('errors.reason_required'));
   await shot(page, 'finish-forgotten');
+  await advance(1);
   await app.field('calls.stop.time').fill('10h30');
   await app.tap('calls.stop.forgot');
   await app.confirm('calls.finish.action');

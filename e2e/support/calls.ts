@@ -59,11 +59,7 @@ export function callFlow(page: Page, t: Translate): CallFlow {
     tap,
     confirm,
     async startCall(clientName) {
-      // Buttons ignore a second press for a moment, and this one may just have been Start workday.
-      await expect(async () => {
-        await button('calls.new.title').click({ timeout: 2_000 });
-        await expect(page).toHaveURL(/call\/new/, { timeout: 1_000 });
-      }).toPass();
+      await tap('calls.new.title');
       await field('calls.new.clientName').fill(clientName);
       await tap('calls.new.start');
       await expect(page.getByRole('heading', { name: clientName })).toBeVisible();

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-const REPEAT_WINDOW_MS = 400;
+export const REPEAT_WINDOW_MS = 400;
 /** A save to the phone's storage ends sooner than this, and should not flash a spinner. */
 const SLOW_AFTER_MS = 200;
 

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Button, type ButtonProps } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -21,6 +21,7 @@ import { ActiveDayCard, EarlierDayRow, EndedDayCard, IdleDayCard } from './DayCa
 import { EndDayDialog } from './EndDayDialog';
 import { LeftOpenBanner } from './LeftOpenBanner';
 import { LocationBanner } from './LocationBanner';
+import { NextAction } from './NextAction';
 import { todaysWork } from './todaysWork';
 import { UnsentReminder } from './UnsentReminder';
 import { useWorkday } from './useWorkday';
@@ -57,8 +58,7 @@ export function TodayScreen(): ReactElement {
       subtitle={capitalized(date(today, 'weekdayAndMonth'))}
       pageTitle={t('shell.tabs.today')}
       banner={<SyncBanner />}
-      // One button whatever it says, so that a double tap on Start workday does not also open a new call.
-      footer={!isUnknown && <Button {...nextAction()} />}
+      footer={!isUnknown && <NextAction {...nextAction()} />}
       onRefresh={() => Promise.all([sender.send(), queries.refetchQueries({ type: 'active' })])}
     >
       {read.state === 'error' && (

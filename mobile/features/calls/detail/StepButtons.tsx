@@ -5,6 +5,7 @@ import type { ServiceCall, Workday } from '@domain/work/records';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Dialog } from '@/components/Dialog';
+import { TapShield } from '@/components/TapShield';
 import { saved } from '@/features/sync/errorText';
 import { useAccount } from '@/features/sync/useAccount';
 import { haptics } from '@/services/haptics';
@@ -36,8 +37,8 @@ export function StepButtons({ day, call }: { day: Workday; call: ServiceCall }):
   return (
     <>
       <ButtonRow>
-        {/* One button for both, so that a double tap on Pause does not resume. */}
         <Button
+          key={call.status}
           variant={isPaused ? 'primary' : 'outline'}
           icon={isPaused ? 'play-outline' : 'pause-outline'}
           label={t(isPaused ? 'calls.resume' : 'calls.pause')}
@@ -49,6 +50,8 @@ export function StepButtons({ day, call }: { day: Workday; call: ServiceCall }):
           onPress={() => setFinishing(true)}
         />
       </ButtonRow>
+      {/* These lie where Start was, and Resume where Pause was. */}
+      <TapShield key={call.status} />
       {isFinishing && <FinishDialog day={day} call={call} onClose={() => setFinishing(false)} />}
       <Dialog
         visible={otherClient !== undefined}

@@ -54,7 +54,15 @@ export function StopDialog(props: StopDialogProps): ReactElement {
       cancel,
     ];
     return (
-      <Dialog visible icon={icon} title={title} message={message(length)} actions={actions} onClose={onClose}>
+      <Dialog
+        visible
+        icon={icon}
+        title={title}
+        message={message(length)}
+        actions={actions}
+        closeOnBackdrop={false}
+        onClose={onClose}
+      >
         {notes}
       </Dialog>
     );
