@@ -92,5 +92,5 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   danger: { borderColor: colors.error, backgroundColor: colors.errorGround },
   text: { minHeight: size.target, paddingHorizontal: space.sm },
   disabled: { backgroundColor: colors.divider, borderColor: 'transparent' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, userSelect: 'none' },
 }));
