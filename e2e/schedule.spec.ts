@@ -18,6 +18,7 @@ async function choose(page, label, option) {
 test('an admin and an employee, side by side @acceptance', async ({ admin, employee, openPhone, t }) => {
   test.slow();
   const desk = await openPhone(admin, { viewport: 'desk', path: '/schedule' });
+  await employee.send('workday.start', { workdayId: crypto.randomUUID() });
   const phone = await openPhone(employee);
   const task = (number) => field(desk, t('schedule.editor.task', { number }));
   const tick = (name) => phone.getByRole('checkbox', { name });
@@ -43,7 +44,7 @@ test('an admin and an employee, side by side @acceptance', async ({ admin, emplo
     await cards(phone).click();
     await expect(phone.getByText('Key with the caretaker')).toBeVisible();
     await shot(phone, 'schedule-new-call');
-    await button(phone, t('calls.new.startBoth')).click();
+    await button(phone, t('calls.new.start')).click();
     await tick('Bins').click();
     await expect(cards(desk)).toContainText(`${t('schedule.state.in_progress')} · 1/3`);
     await expect(cards(desk)).not.toHaveAccessibleName(new RegExp(t('schedule.notSeen')));
@@ -89,6 +90,7 @@ test('a repeat takes one form, offline, and the typing survives a reload', async
   admin,
   employee,
   openPhone,
+  advance,
   t,
 }) => {
   const plan = planner(company, admin, employee);
@@ -105,7 +107,7 @@ test('a repeat takes one form, offline, and the typing survives a reload', async
   await expect(page.getByText(t('schedule.editor.draft'))).toBeVisible();
   await expect(field(page, 'Task 3')).toHaveValue('Windows');
   await button(page, 'Save').click();
-  await button(page, /^Friday 6 November/).click();
+  await button(page, /^Fri 6/).click();
   await expect(cards(page)).toContainText('12 quai Saint-Michel');
   await goOnline(page);
   await expect.poll(async () => (await plan.list(WEDNESDAY, '2027-11-02')).length).toBe(156);
@@ -117,11 +119,13 @@ test('a repeat takes one form, offline, and the typing survives a reload', async
   const times = async () => (await plan.list(WEDNESDAY, '2026-11-09')).map(({ startTime }) => startTime);
   await expect.poll(times).toEqual([undefined, '07:00', '07:00']);
 
+  await advance(1);
   await cards(page).click();
   await button(page, 'Duplicate').click();
   await expect(page.getByRole('heading', { name: 'New assignment' })).toBeVisible();
   await button(page, 'Save').click();
   await expect(cards(page)).toHaveCount(2);
+  await advance(1);
   await cards(page).filter({ hasText: 'Repeats' }).click();
   await button(page, 'Delete').click();
   await page

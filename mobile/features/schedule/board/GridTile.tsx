@@ -9,7 +9,7 @@ import { makeStyles } from '@/theme/makeStyles';
 import { useTheme } from '@/theme/useTheme';
 import { STATE_TONES, stateLabel } from '../StatePill';
 import type { Entry } from '../useSchedule';
-import { dotted, tasksText } from '../words';
+import { dotted } from '../words';
 
 interface GridTileProps {
   entry: Entry;
@@ -26,12 +26,12 @@ export function GridTile({ entry, place, selected, onPress }: GridTileProps): Re
   const { clientName, startTime, repeatId, unseen } = assignment;
   const tone = STATE_TONES[state];
   const { text, ground } = useTheme().tones[tone];
-  const status = stateLabel(entry, t);
+  const status = dotted(stateLabel(entry, t), !!progress?.total && `${progress.done}/${progress.total}`);
   const marks = dotted(repeatId && t('schedule.repeats'), unseen && t('schedule.notSeen'));
   return (
     <Touchable
       testID="assignment"
-      aria-label={dotted(clientName, startTime, status, tasksText(entry, t), marks, place)}
+      aria-label={[startTime, clientName, status, marks, place].filter(Boolean).join(', ')}
       {...selectedButton(selected)}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: ground, borderLeftColor: text }, selected && styles.selected]}
@@ -48,7 +48,7 @@ export function GridTile({ entry, place, selected, onPress }: GridTileProps): Re
       </AppText>
       {state !== 'to_do' && (
         <AppText variant="badge" tone={tone}>
-          {dotted(status, !!progress?.total && `${progress.done}/${progress.total}`)}
+          {status}
         </AppText>
       )}
     </Touchable>

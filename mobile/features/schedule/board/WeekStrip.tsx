@@ -31,31 +31,34 @@ export function WeekStrip({ dates, entries, value, onChange }: WeekStripProps): 
       {dates.map((date) => {
         const ofDay = entries.filter(({ assignment }) => assignment.date === date);
         const toCheck = ofDay.filter(({ state }) => needsAttention(state)).length;
+        const weekday = capitalized(time.date(date, 'weekday')).replace('.', '');
+        const day = Number(date.slice(8));
         const facts = [
-          time.date(date, 'weekdayAndMonth'),
+          `${weekday} ${day}`,
           date === today && t('common.today'),
           t('schedule.assignments', { count: ofDay.length }),
           toCheck > 0 && t('schedule.board.toCheck', { count: toCheck }),
         ];
         const text = { tone: date === value ? 'onPrimary' : 'main', maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
         return (
-          <Touchable
-            key={date}
-            aria-label={facts.filter(Boolean).join(', ')}
-            {...selectedButton(date === value)}
-            onPress={() => onChange(date)}
-            style={[styles.day, date === today && styles.today, date === value && styles.selected]}
-          >
-            <AppText variant="caption" numberOfLines={1} {...text}>
-              {capitalized(time.date(date, 'weekday')).replace('.', '')}
-            </AppText>
-            <AppText variant="strong" {...text}>
-              {Number(date.slice(8))}
-            </AppText>
-            <View style={styles.badge}>
+          <View key={date} style={styles.slot}>
+            <Touchable
+              aria-label={facts.filter(Boolean).join(', ')}
+              {...selectedButton(date === value)}
+              onPress={() => onChange(date)}
+              style={[styles.day, date === today && styles.today, date === value && styles.selected]}
+            >
+              <AppText variant="caption" numberOfLines={1} {...text}>
+                {weekday}
+              </AppText>
+              <AppText variant="strong" {...text}>
+                {day}
+              </AppText>
+            </Touchable>
+            <View aria-hidden style={styles.badge}>
               <CountBadge count={toCheck} />
             </View>
-          </Touchable>
+          </View>
         );
       })}
     </View>
@@ -64,8 +67,9 @@ export function WeekStrip({ dates, entries, value, onChange }: WeekStripProps): 
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   strip: { flexDirection: 'row', gap: 2, marginHorizontal: -space.xs },
+  slot: { flex: 1 },
   day: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
@@ -77,5 +81,5 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   },
   today: { borderWidth: 2, borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  badge: { position: 'absolute', top: -12, right: 0 },
+  badge: { position: 'absolute', top: -12, right: 0, pointerEvents: 'none' },
 }));

@@ -73,7 +73,7 @@ export function WhenFields({ subject: { entry, repeat } }: { subject: Subject })
   const today = useToday();
   const { date, repeats } = useEditorValues();
   const setValues = useSetValues();
-  // Becoming a repeat replaces the single assignment, which must then be neither started nor past.
+  // Becoming a repeat may replace the single assignment, which must then be neither started nor past.
   const mayRepeat = !entry || (!entry.assignment.repeatId && !entry.progress && entry.assignment.date >= today);
   return (
     <>

@@ -16,7 +16,8 @@ export function saveActions(values: EditorValues, { entry, repeat }: Subject, to
   const { assignmentId, userId, clientName, address, tasks, notes, date, weekdays } = values;
   const job = { userId, clientName, address, tasks, notes, startTime: typedTime(values.startTime) };
   const target = { assignmentId, baseUpdatedAt: entry?.assignment.updatedAt };
-  if (!values.repeats) return [{ kind: 'assignment.save', payload: { ...target, ...job, date } }];
+  const saveOne: Action = { kind: 'assignment.save', payload: { ...target, ...job, date } };
+  if (!values.repeats) return [saveOne];
 
   const repeated = { ...job, weekdays, everyWeeks: Number(values.everyWeeks), until: values.until || undefined };
   if (repeat) {
@@ -24,7 +25,11 @@ export function saveActions(values: EditorValues, { entry, repeat }: Subject, to
     const change = { repeatId, from: repeat.slotDate, baseUpdatedAt: whole.updatedAt, opened: target };
     return [{ kind: 'repeat.save', payload: { ...change, ...repeated, includeEdited: values.includeEdited } }];
   }
-  const [from = date] = plannedDates(values, today) ?? [];
-  const create: Action = { kind: 'repeat.save', payload: { repeatId: values.repeatId, from, ...repeated } };
-  return entry ? [create, { kind: 'assignment.delete', payload: target }] : [create];
+  const { repeatId } = values;
+  const createFrom = (from: LocalDate): Action => ({ kind: 'repeat.save', payload: { repeatId, from, ...repeated } });
+  const [first = date, second] = plannedDates(values, today) ?? [];
+  if (!entry) return [createFrom(first)];
+  // A single assignment that becomes a repeat stays as its first date, so that its employee is told of no removal.
+  if (first === date) return second ? [saveOne, createFrom(second)] : [saveOne];
+  return [createFrom(first), { kind: 'assignment.delete', payload: target }];
 }
