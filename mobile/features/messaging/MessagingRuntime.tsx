@@ -1,21 +1,20 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useAccount } from '@/features/sync/useAccount';
 import { watchConnection } from '@/services/network';
-import { connectToServer } from '@/services/socket/connectToServer';
-import { followChanges } from '@/services/socket/liveUpdates';
-import { createSocketClient } from '@/services/socket/socketClient';
+import { useMessageToasts } from './useMessageToasts';
+import { useMessaging } from './useMessaging';
+import { useTitleCount } from './useTitleCount';
+import { useUnreadTotal } from './useUnreadTotal';
 
+/** Keeps the socket up for as long as somebody is signed in, whatever screen is open. */
 export function MessagingRuntime(): null {
-  const account = useAccount();
+  const messaging = useMessaging();
   useEffect(() => {
-    const socket = createSocketClient(account, connectToServer);
-    const stops = [
-      followChanges(account, socket, () => AppState.currentState === 'active'),
-      watchConnection((isConnected) => (isConnected ? socket.wake() : socket.sleep())),
-      socket.sleep,
-    ];
+    const appState = AppState.addEventListener('change', (state) => messaging.setInFront(state === 'active'));
+    const stops = [messaging.start(), watchConnection(messaging.setConnected), () => appState.remove()];
     return () => stops.forEach((stop) => stop());
-  }, [account]);
+  }, [messaging]);
+  useMessageToasts();
+  useTitleCount(useUnreadTotal());
   return null;
 }

@@ -1,3 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { useMessaging } from './useMessaging';
+
 export function useUnreadTotal(): number {
-  return 0;
+  const { subscribe, list } = useMessaging();
+  return useSyncExternalStore(subscribe, () => list().unreadTotal);
 }

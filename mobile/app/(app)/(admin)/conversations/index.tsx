@@ -1,1 +1,1 @@
-export { ConversationsScreen as default } from '@/features/messaging/ConversationsScreen';
+export { ConversationsScreen as default } from '@/features/messaging/conversations/ConversationsScreen';

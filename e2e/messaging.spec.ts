@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { goOffline, goOnline } from './support/network';
+import { expectNoOverflow } from './support/overflow';
+import { shot } from './support/shot';
+
+const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
+const field = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
+const say = (sender, employee, text, more = {}) =>
+  sender.send('message.send', { threadId: employee.id, text, clientTempId: randomUUID(), ...more });
+const storedTexts = async (employee) =>
+  (await employee.get(`/threads/${employee.id}/messages`)).body.messages.map((message) => message.text);
+const sayMany = (company, employee, count, textOf = (n) => `Note ${n}.`) =>
+  employee.sync(
+    ...Array.from({ length: count }, (_, n) =>
+      company.op('message.send', { threadId: employee.id, text: textOf(n + 1), clientTempId: randomUUID() }),
+    ),
+  );
+
+async function write(page, t, text) {
+  await field(page).fill(text);
+  await page.getByRole('button', { name: t('messaging.send'), exact: true }).dblclick();
+}
+
+test('10: the admin sees and answers a message @acceptance', async ({ employee, admin, openPhone, t, language }) => {
+  const phone = await openPhone(employee, { path: '/messages' });
+  await expect(phone.getByText(t('messaging.emptyOwn'))).toBeVisible();
+  await shot(phone, `messages-empty-${language}`);
+  await write(phone, t, 'Key missing at the client');
+  await expect(bubble(phone, 'Key missing')).toContainText(t('messaging.status.sent'));
+
+  const office = await openPhone(admin, { path: '/conversations' });
+  const card = office.getByTestId('conversation');
+  await expect(card).toHaveAccessibleName(new RegExp(`Amina Diallo, ${t('messaging.unread', { count: 1 })}`));
+  await expect(office).toHaveTitle(/^\(1\) /);
+  await expectAccessible(office);
+  await shot(office, `conversations-${language}`);
+  await card.click();
+  await write(office, t, 'The caretaker has a spare: 01 99 00 12 34');
+
+  await expect(bubble(phone, 'The caretaker')).toContainText('Claire Martin', { timeout: 3000 });
+  await expect(bubble(phone, 'Key missing')).toContainText(t('messaging.status.read'));
+  await expect(phone.getByRole('link', { name: '01 99 00 12 34' })).toHaveAttribute('href', 'tel:0199001234');
+  await expect(office).not.toHaveTitle(/^\(/);
+  expect(await storedTexts(employee)).toHaveLength(2);
+  await expectAccessible(phone);
+  await shot(phone, `messages-${language}`);
+});
+
+test.describe('with a database on disk', () => {
+  test.use({ companyOptions: ({}, use, testInfo) => use({ dataDir: testInfo.outputPath('data') }) });
+
+  test('a conversation goes on across a restart', async ({ company, employee, admin, openPhone, t }) => {
+    const phone = await openPhone(employee, { path: '/messages' });
+    const desk = await openPhone(admin, { viewport: 'desk', path: `/conversations?thread=${employee.id}` });
+    await write(phone, t, 'Before');
+    await expect(bubble(desk, 'Before')).toBeVisible();
+    await company.restart(async () => {
+      await write(phone, t, 'During');
+      await expect(bubble(phone, 'During')).toBeVisible();
+    });
+    await expect(bubble(desk, 'During')).toBeVisible({ timeout: 30_000 });
+    await field(desk).fill('After');
+    await field(desk).press('Shift+Enter');
+    await field(desk).pressSequentially('that');
+    await field(desk).press('Enter');
+    await expect(phone.getByTestId('message')).toHaveCount(3);
+    expect(await storedTexts(employee)).toEqual(['Before', 'During', 'After\nthat']);
+  });
+});
+
+test('offline, messages and drafts outlive a reload', async ({ employee, admin, openPhone, advance, t }) => {
+  await say(admin, employee, 'Good morning');
+  const phone = await openPhone(employee, { path: '/messages' });
+  await expect(phone.getByText(t('messaging.newMessages'))).toBeVisible();
+  await expect(bubble(phone, 'Good morning')).toBeVisible();
+  await goOffline(phone);
+  await write(phone, t, 'No signal here');
+  await expect(bubble(phone, 'No signal')).toContainText(t('messaging.status.waiting'));
+  await field(phone).fill('Half a thought');
+  await phone.waitForFunction(() => JSON.stringify(localStorage).includes('Good morning'));
+  await phone.reload();
+  await expect(phone.getByText(t('sync.offlineWaiting', { count: 1 }))).toBeVisible();
+  await expect(phone.getByTestId('message')).toHaveCount(2);
+  await expect(field(phone)).toHaveValue('Half a thought');
+  await shot(phone, 'messages-offline');
+
+  await advance(120);
+  await goOnline(phone);
+  await expect(bubble(phone, 'No signal')).toContainText(/Written at 08:0\d · 10:0\d · Sent/);
+  expect(await storedTexts(employee)).toEqual(['Good morning', 'No signal here']);
+});
+
+test('a toast opens the thread, and long French text fits', async ({ employee, admin, openPhone }) => {
+  const phone = await openPhone(employee, { language: 'fr', theme: 'dark', viewport: 'small', largeText: true });
+  await say(admin, employee, `<b>Plan</b> https://example.com/${'a'.repeat(60)}`);
+  await expect(phone.getByRole('tab', { name: /Messages.*1/ })).toBeVisible();
+  await phone.getByRole('alert').getByText('<b>Plan</b>').click();
+  await expect(bubble(phone, '<b>Plan</b>')).toBeVisible();
+  await field(phone).fill('a'.repeat(2001));
+  await expect(phone.getByText('1 caractère de trop')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Envoyer' })).toBeDisabled();
+  await expectNoOverflow(phone);
+  await shot(phone, 'messages-large');
+});
+
+test('a message from a call leads the admin to that call', async ({ employee, admin, openPhone, t }) => {
+  const [workdayId, callId] = [randomUUID(), randomUUID()];
+  await employee.send('workday.start', { workdayId });
+  await employee.send('call.start', { workdayId, callId, clientName: 'Cabinet Morel' });
+  const phone = await openPhone(employee, { path: `/call/${callId}` });
+  await phone.getByRole('button', { name: t('messaging.messageManagement') }).click();
+  await expect(phone.getByText(t('messaging.about', { client: 'Cabinet Morel' }))).toBeVisible();
+  await write(phone, t, 'The alarm is on');
+  await expect(bubble(phone, 'The alarm')).toContainText('Cabinet Morel');
+
+  const desk = await openPhone(admin, { viewport: 'desk', theme: 'dark', path: '/conversations' });
+  await desk.getByTestId('conversation').click();
+  await expect(bubble(desk, 'The alarm')).toBeVisible();
+  await expectAccessible(desk);
+  await shot(desk, 'conversations-desk-dark');
+  await desk.getByRole('button', { name: t('messaging.openCall', { client: 'Cabinet Morel' }) }).click();
+  await expect(desk.getByRole('heading', { name: 'Cabinet Morel', level: 1 })).toBeVisible();
+});
+
+test('search jumps to an old message, and scrolling loads older ones', async ({ company, employee, admin, openPhone, t }) => {
+  await sayMany(company, employee, 200, (n) => (n === 60 ? 'La CLÉ est sous le pot' : `Note ${n}.`));
+  await admin.send('thread.read', { threadId: employee.id, seq: 200 });
+  const desk = await openPhone(admin, { viewport: 'desk', path: '/conversations' });
+  await desk.getByRole('searchbox').fill('cle pot');
+  await desk.getByTestId('conversation').filter({ hasText: 'sous le pot' }).click();
+  await expect(desk.getByTestId('found-message')).toBeInViewport({ ratio: 0.9 });
+  await shot(desk, 'conversations-search');
+
+  await desk.getByRole('button', { name: t('messaging.toEnd') }).last().click();
+  await expect(bubble(desk, 'Note 200.')).toBeInViewport();
+  await expect(async () => {
+    await desk.getByTestId('thread').evaluate((list) => (list.scrollTop += 600));
+    await expect(bubble(desk, 'Note 140.')).toBeAttached({ timeout: 300 });
+  }).toPass();
+  await expect(bubble(desk, 'Note 200.')).not.toBeInViewport();
+});
+
+test('one message to all employees lands in each one’s thread', async ({ company, employee, admin, openPhone, t }) => {
+  const luis = await company.addPerson('employee', 'Luis Ferreira');
+  const office = await openPhone(admin, { path: '/conversations' });
+  await office.getByRole('button', { name: t('messaging.newMessage') }).click();
+  await field(office).fill('The office is closed on Friday');
+  await office.getByRole('checkbox', { name: t('messaging.everybody') }).click();
+  await expectAccessible(office);
+  await shot(office, 'new-message');
+  await office.getByRole('button', { name: t('messaging.sendTo', { count: 2 }) }).click();
+  await expect(office.getByTestId('conversation').filter({ hasText: 'Claire: The office' })).toHaveCount(2);
+  for (const person of [employee, luis]) expect(await storedTexts(person)).toEqual(['The office is closed on Friday']);
+});

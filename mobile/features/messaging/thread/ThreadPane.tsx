@@ -1,0 +1,92 @@
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { EmptyState } from '@/components/EmptyState';
+import { ReadFallback } from '@/features/sync/ReadFallback';
+import { useAccount } from '@/features/sync/useAccount';
+import { useCompanyTime } from '@/features/sync/useCompanyTime';
+import { makeStyles } from '@/theme/makeStyles';
+import { readOf, useMessaging, useThread } from '../useMessaging';
+import { Chat } from './Chat';
+import { chatLines } from './chatLines';
+import { Composer } from './Composer';
+import { MESSAGES_PAST_FOUND, useExcerpt } from './useExcerpt';
+import { useReading } from './useReading';
+
+interface ThreadPaneProps {
+  threadId: string;
+  emptyText: string;
+  /** The message that a search led to. */
+  foundSeq?: number;
+}
+
+/** A thread and its composer. Give it a `key` if its props can change. */
+export function ThreadPane({ threadId, emptyText, foundSeq }: ThreadPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { work } = useAccount();
+  const days = useSyncExternalStore(work.subscribe, work.days);
+  const { me, loadOlder, refresh } = useMessaging();
+  const { dateOf } = useCompanyTime();
+  const styles = useStyles();
+  const view = useThread(threadId);
+
+  const isFarBack = (seq = Infinity): boolean => seq + MESSAGES_PAST_FOUND < (view.thread?.lastSeq ?? 0);
+  const [aroundSeq, setAroundSeq] = useState(() => (isFarBack(foundSeq) ? foundSeq : undefined));
+  const excerpt = useExcerpt(threadId, aroundSeq);
+  const showsEnd = aroundSeq === undefined;
+  const shown = showsEnd ? view : { ...excerpt, thread: view.thread, outgoing: [] };
+  const readSeq = useReading(threadId, view, showsEnd);
+
+  const findCall = (id: string): { id: string; clientName: string } | undefined => {
+    const call = days.flatMap((day) => day.calls).find((candidate) => candidate.id === id);
+    return call && { id, clientName: call.clientName };
+  };
+  const hasOlder = (shown.messages[0]?.seq ?? 1) > 1;
+
+  function renderToolbar(showEnd: () => void): ReactElement {
+    if (!showsEnd) {
+      const next = aroundSeq + MESSAGES_PAST_FOUND + 1;
+      return (
+        <View style={styles.notice}>
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={t('messaging.later')}
+              onPress={() => setAroundSeq(isFarBack(next) ? next : undefined)}
+            />
+            <Button label={t('messaging.toEnd')} onPress={() => setAroundSeq(undefined)} />
+          </ButtonRow>
+        </View>
+      );
+    }
+    if (view.thread?.open !== false) return <Composer threadId={threadId} onSent={showEnd} />;
+    return (
+      <View style={styles.notice}>
+        <Banner tone="neutral" icon="lock-closed-outline" text={t('errors.thread_closed')} />
+      </View>
+    );
+  }
+
+  return (
+    <Chat
+      key={aroundSeq}
+      lines={chatLines(shown, { me, readSeq, dateOf, findCall })}
+      foundSeq={foundSeq}
+      openAtSeq={aroundSeq ?? (isFarBack(foundSeq) ? undefined : foundSeq)}
+      loadOlder={hasOlder ? (showsEnd ? () => loadOlder(threadId) : excerpt.loadOlder) : undefined}
+      empty={
+        shown.isLoaded ? (
+          <EmptyState icon="chatbubbles-outline" text={emptyText} />
+        ) : (
+          <ReadFallback read={readOf(shown, showsEnd ? refresh : excerpt.refresh)} />
+        )
+      }
+      renderToolbar={renderToolbar}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ notice: { paddingHorizontal: space.lg, paddingVertical: space.md } }));
