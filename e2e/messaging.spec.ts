@@ -124,7 +124,13 @@ test('a message from a call leads the admin to that call', async ({ employee, ad
   await expect(desk.getByRole('heading', { name: 'Cabinet Morel', level: 1 })).toBeVisible();
 });
 
-test('search jumps to an old message, and scrolling loads older ones', async ({ company, employee, admin, openPhone, t }) => {
+test('search jumps to an old message, and scrolling loads older ones', async ({
+  company,
+  employee,
+  admin,
+  openPhone,
+  t,
+}) => {
   await sayMany(company, employee, 200, (n) => (n === 60 ? 'La CLÉ est sous le pot' : `Note ${n}.`));
   await admin.send('thread.read', { threadId: employee.id, seq: 200 });
   const desk = await openPhone(admin, { viewport: 'desk', path: '/conversations' });
@@ -133,7 +139,10 @@ test('search jumps to an old message, and scrolling loads older ones', async ({ 
   await expect(desk.getByTestId('found-message')).toBeInViewport({ ratio: 0.9 });
   await shot(desk, 'conversations-search');
 
-  await desk.getByRole('button', { name: t('messaging.toEnd') }).last().click();
+  await desk
+    .getByRole('button', { name: t('messaging.toEnd') })
+    .last()
+    .click();
   await expect(bubble(desk, 'Note 200.')).toBeInViewport();
   await expect(async () => {
     await desk.getByTestId('thread').evaluate((list) => (list.scrollTop += 600));

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { CodedError } from '@domain/errorCodes';
+import { TOPICS } from '@domain/wire';
 import type { Routes } from '../http/routes';
 import { repeatUntilClose } from './repeatUntilClose';
 import { answerWrite, tempIdOf, type Frame } from './socket/answerWrite';
@@ -28,6 +29,7 @@ export const socketRoutes: Routes = async (api, context) => {
     forwardEvent(event, audience);
     if (event.type === 'changed' && event.topic === 'accounts') sessions.checkPerson(event.userId).catch(logFailure);
   });
+  context.events.onGap(() => audience.all.forEach((peer) => peer.session && TOPICS.forEach(peer.noteChange)));
   api.addHook('onClose', async () => unsubscribe());
   repeatUntilClose(api, ROUND_MS, sessions.checkAll);
 

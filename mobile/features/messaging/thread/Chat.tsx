@@ -1,12 +1,4 @@
-import {
-  useEffect,
-  
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
@@ -104,7 +96,7 @@ export function Chat({ lines, foundSeq, openAtSeq, loadOlder, empty, renderToolb
           onScrollToIndexFailed({ index, averageItemLength }) {
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
             reachedId.current = undefined;
-setMisses(misses + 1);
+            setMisses(misses + 1);
           },
         }}
       />
