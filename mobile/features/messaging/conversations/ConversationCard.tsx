@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -16,16 +17,16 @@ interface ConversationCardProps {
   /** Under the name: the last message, or a found one. */
   children: ReactNode;
   lines?: number;
-  label?: string;
   selected?: boolean;
   onPress(): void;
 }
 
 export function ConversationCard(props: ConversationCardProps): ReactElement {
-  const { name, note, stamp, unread = 0, children, lines = 1, label, selected, onPress } = props;
+  const { name, note, stamp, unread = 0, children, lines = 1, selected, onPress } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card onPress={onPress} selected={selected} accessibilityLabel={label} style={styles.card} testID="conversation">
+    <Card onPress={onPress} selected={selected} style={styles.card} testID="conversation">
       <Avatar name={name} />
       <View style={styles.texts}>
         <View style={styles.head}>
@@ -46,7 +47,11 @@ export function ConversationCard(props: ConversationCardProps): ReactElement {
           >
             {children}
           </AppText>
-          <CountBadge count={unread} />
+          {unread > 0 && (
+            <View role="img" aria-label={t('messaging.unread', { count: unread })}>
+              <CountBadge count={unread} />
+            </View>
+          )}
         </View>
       </View>
     </Card>

@@ -69,22 +69,13 @@ export function ConversationRow({ row, stamp, selectedId, onOpen }: Conversation
     preview?.senderRole === 'admin'
       ? t('messaging.previewBy', { name: preview.senderName.split(' ')[0], text: preview.text })
       : preview?.text;
-  const label = [
-    name,
-    !open && t('messaging.inactive'),
-    unread > 0 && t('messaging.unread', { count: unread }),
-    when,
-    last,
-  ]
-    .filter(Boolean)
-    .join(', ');
   return (
     <ConversationCard
       name={name}
       note={open ? undefined : t('messaging.inactive')}
       stamp={when}
       unread={unread}
-      label={label}
+
       selected={id === selectedId}
       onPress={() => onOpen(id)}
     >
