@@ -1,4 +1,4 @@
-import type {} from '@fastify/websocket';
+import type { WebSocket } from '@fastify/websocket';
 import type { Routes } from '../http/routes';
 
 const SERVICE_RESTART = 1012;
@@ -7,6 +7,11 @@ const SERVICE_RESTART = 1012;
 export function withReconnectAfterGap(socketRoutes: Routes): Routes {
   return async (api, context) => {
     await socketRoutes(api, context);
-    context.events.onGap(() => api.websocketServer?.clients.forEach((socket) => socket.close(SERVICE_RESTART)));
+    const open = new Set<WebSocket>();
+    api.websocketServer.on('connection', (socket) => {
+      open.add(socket);
+      socket.on('close', () => open.delete(socket));
+    });
+    context.events.onGap(() => open.forEach((socket) => socket.close(SERVICE_RESTART)));
   };
 }

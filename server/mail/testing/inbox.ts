@@ -11,11 +11,12 @@ function decodeQuotedPrintable(encoded: string): string {
 }
 
 /** A real SMTP server on a loopback port, which keeps what it is sent. */
-export async function startInbox() {
+export async function startInbox(options: object = {}) {
   const mails: { to: string[]; text: string }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    ...options,
     async onData(
       stream: NodeJS.ReadableStream,
       { envelope }: { envelope: { rcptTo: { address: string }[] } },
