@@ -1,3 +1,29 @@
+import { languageSchema } from '@domain/fields';
+import { dateRangeSchema } from '@domain/wire';
+import { requireAdmin } from '../http/access';
 import type { Routes } from '../http/routes';
+import { callsSheet } from './callsSheet';
+import { countedPages } from './countedPages';
+import { hoursSheet } from './hoursSheet';
+import { csvStream } from './sheet';
 
-export const exportRoutes: Routes = () => {};
+const querystring = dateRangeSchema.safeExtend({ lang: languageSchema.optional() });
+
+const EXPORTS = [
+  { name: 'hours', sheet: hoursSheet, summary: 'A period as CSV, one row a workday (admins)' },
+  { name: 'calls', sheet: callsSheet, summary: 'A period as CSV, one row a service call (admins)' },
+];
+
+export const exportRoutes: Routes = (api, context) => {
+  for (const { name, sheet, summary } of EXPORTS) {
+    api.get(`/export/${name}.csv`, { schema: { summary, querystring } }, ({ actor, query, log }, reply) => {
+      requireAdmin(actor);
+      const language = query.lang ?? actor.locale;
+      const rows = sheet(countedPages(context, query), { language, timeZone: context.settings.timeZone });
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}-${query.from}-${query.to}.csv"`)
+        .send(csvStream(rows, language, (err) => log.error({ err }, 'export failed')));
+    });
+  }
+};

@@ -1,0 +1,51 @@
+import type { LocalDate } from '../fields';
+import { finishStep, isOpen } from '../work/callFacts';
+import { OVERLONG_DAY_MINUTES } from '../work/limits';
+import type { Workday } from '../work/records';
+import { outcomeOf } from './callTotals';
+
+/** Flags that put a day's hours in doubt. Lists show these; a day's own page and the payroll export show all. */
+const WARNINGS = [
+  'not_closed',
+  'end_awaited',
+  'overlong',
+  'overlap',
+  'open_call',
+  'clock_suspect',
+  'late_work',
+] as const;
+const REMARKS = [
+  'in_progress',
+  'stated_end',
+  'end_replaced',
+  'stated_finish',
+  'adjusted_time',
+  'unsigned_call',
+  'call_not_done',
+] as const;
+
+export type DayWarning = (typeof WARNINGS)[number];
+export type DayFlag = DayWarning | (typeof REMARKS)[number];
+
+export const isWarning = (flag: DayFlag): flag is DayWarning => WARNINGS.some((warning) => warning === flag);
+
+export function dayFlags(day: Workday, today: LocalDate, overlapMinutes: number): DayFlag[] {
+  const isActive = day.status === 'active';
+  const raised: Record<DayFlag, boolean> = {
+    not_closed: isActive && day.date < today,
+    end_awaited: day.provisionalEnd === true,
+    overlong: day.totalMinutes > OVERLONG_DAY_MINUTES,
+    overlap: overlapMinutes > 0,
+    open_call: !isActive && day.calls.some(isOpen),
+    clock_suspect: day.clockSuspect,
+    late_work: day.lateWork,
+    in_progress: isActive && day.date >= today,
+    stated_end: day.statedEnd !== undefined,
+    end_replaced: day.replacedEnds.length > 0,
+    stated_finish: day.calls.some((call) => finishStep(call)?.stated),
+    adjusted_time: day.calls.some((call) => call.adjustedMinutes !== undefined),
+    unsigned_call: day.calls.some((call) => outcomeOf(call) === 'unsigned'),
+    call_not_done: day.calls.some((call) => outcomeOf(call) === 'not_done'),
+  };
+  return [...WARNINGS, ...REMARKS].filter((flag) => raised[flag]);
+}

@@ -1,0 +1,141 @@
+import type { Language } from '@domain/fields';
+import type { DayFlag } from '@domain/totals/dayFlags';
+import type { CloseReason } from '@domain/work/fields';
+import type { CallStatus } from '@domain/work/records';
+
+interface Words {
+  hoursColumns: string[];
+  callsColumns: string[];
+  flags: Record<DayFlag, string>;
+  outcomes: Record<CallStatus | CloseReason, string>;
+}
+
+const en: Words = {
+  hoursColumns: [
+    'Employee',
+    'E-mail',
+    'Date',
+    'Start',
+    'End',
+    'Span (min)',
+    'Span (h)',
+    'Overlap deducted (min)',
+    'Validated (min)',
+    'Validated (h)',
+    'Unsigned (min)',
+    'Unsigned (h)',
+    'Calls',
+    'Flags',
+  ],
+  callsColumns: [
+    'Client',
+    'Address',
+    'Employee',
+    'Date',
+    'Arrival',
+    'Finish',
+    'Recorded (min)',
+    'Counted (min)',
+    'Counted (h)',
+    'Outcome',
+    'Tasks done',
+    'Tasks',
+    'Rating',
+    'Reasons',
+    'Call id',
+  ],
+  flags: {
+    not_closed: 'not closed',
+    end_awaited: 'provisional end',
+    overlong: 'over 16 h',
+    overlap: 'overlaps another day',
+    open_call: 'call still open',
+    clock_suspect: 'suspect clock',
+    late_work: 'work received late',
+    in_progress: 'not closed yet',
+    stated_end: 'end stated afterwards',
+    end_replaced: 'end replaced',
+    stated_finish: 'call finish stated afterwards',
+    adjusted_time: 'adjusted time',
+    unsigned_call: 'unsigned call',
+    call_not_done: 'call not done',
+  },
+  outcomes: {
+    in_progress: 'In progress',
+    paused: 'Paused',
+    awaiting_signoff: 'Awaiting sign-off',
+    validated: 'Validated',
+    closed: 'Closed',
+    client_absent: 'Unsigned: nobody to sign',
+    client_refused: 'Unsigned: client refused',
+    no_access: 'Not done: no access',
+    started_by_mistake: 'Not done: started by mistake',
+    other: 'Not done: other reason',
+  },
+};
+
+const fr: Words = {
+  hoursColumns: [
+    'Employé',
+    'E-mail',
+    'Date',
+    'Début',
+    'Fin',
+    'Durée (min)',
+    'Durée (h)',
+    'Chevauchement déduit (min)',
+    'Validé (min)',
+    'Validé (h)',
+    'Non signé (min)',
+    'Non signé (h)',
+    'Interventions',
+    'Signalements',
+  ],
+  callsColumns: [
+    'Client',
+    'Adresse',
+    'Employé',
+    'Date',
+    'Arrivée',
+    'Fin',
+    'Enregistré (min)',
+    'Compté (min)',
+    'Compté (h)',
+    'Résultat',
+    'Tâches faites',
+    'Tâches',
+    'Note',
+    'Motifs',
+    'Identifiant',
+  ],
+  flags: {
+    not_closed: 'non clôturée',
+    end_awaited: 'fin provisoire',
+    overlong: 'plus de 16 h',
+    overlap: 'chevauche une autre journée',
+    open_call: 'intervention encore ouverte',
+    clock_suspect: 'horloge suspecte',
+    late_work: 'travail reçu en retard',
+    in_progress: 'pas encore clôturée',
+    stated_end: 'fin déclarée après coup',
+    end_replaced: 'fin remplacée',
+    stated_finish: 'fin d’intervention déclarée après coup',
+    adjusted_time: 'temps ajusté',
+    unsigned_call: 'intervention non signée',
+    call_not_done: 'intervention non réalisée',
+  },
+  outcomes: {
+    in_progress: 'En cours',
+    paused: 'En pause',
+    awaiting_signoff: 'En attente de signature',
+    validated: 'Validée',
+    closed: 'Clôturée',
+    client_absent: 'Non signée : personne pour signer',
+    client_refused: 'Non signée : refus du client',
+    no_access: 'Non réalisée : accès impossible',
+    started_by_mistake: 'Non réalisée : démarrée par erreur',
+    other: 'Non réalisée : autre motif',
+  },
+};
+
+export const WORDS: Record<Language, Words> = { en, fr };
