@@ -1,5 +1,2 @@
-import type { Translation } from '@/i18n/translation';
-
-export const en = {};
-
-export const fr: Translation<typeof en> = {};
+export { en } from './texts/en';
+export { fr } from './texts/fr';

@@ -1,5 +1,91 @@
 import type { Translation } from '@/i18n/translation';
 
-export const en = {};
+export const en = {
+  search: 'Search the team',
+  filter: 'Day status',
+  all: 'All',
+  status: { not_started: 'Not started', active: 'Active', ended: 'Ended' },
+  empty: 'No employees yet. Add them in Profile, under Accounts.',
+  noneWithStatus: 'Nobody has this status.',
+  synced: 'Last sync: {{time}}',
+  neverSynced: 'No phone has synced yet',
+  person: 'Employee',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  date: 'Date',
+  location: {
+    title: 'Last location',
+    none: 'Location unavailable',
+    day_start: 'Start of the day',
+    call: 'Service call',
+    day_end: 'End of the day',
+    approximate: 'approximate',
+    map: 'Map: {{place}}',
+  },
+  rejected: {
+    title: 'Rejected changes',
+    recent_one: '{{count}} change rejected in the last {{days}} days',
+    recent_other: '{{count}} changes rejected in the last {{days}} days',
+    otherDates: 'Rejected changes on other dates',
+    received: 'Received: {{time}}',
+  },
+  export: {
+    title: 'Export',
+    lastWeek: 'Last week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    from: 'From',
+    to: 'To',
+    hours: 'Export hours',
+    calls: 'Export service calls',
+    about:
+      'CSV files for a spreadsheet. Hours: one row a workday, for payroll. Service calls: one row a call, for invoices.',
+    hoursFile: 'hours',
+    callsFile: 'calls',
+  },
+};
 
-export const fr: Translation<typeof en> = {};
+export const fr: Translation<typeof en> = {
+  search: 'Rechercher dans l’équipe',
+  filter: 'État de la journée',
+  all: 'Tous',
+  status: { not_started: 'Non commencée', active: 'En cours', ended: 'Terminée' },
+  empty: 'Aucun employé pour l’instant. Ajoutez-en depuis Profil, rubrique Comptes.',
+  noneWithStatus: 'Personne n’est dans ce cas.',
+  synced: 'Dernière synchro : {{time}}',
+  neverSynced: 'Aucun téléphone synchronisé',
+  person: 'Employé',
+  previousDay: 'Jour précédent',
+  nextDay: 'Jour suivant',
+  date: 'Date',
+  location: {
+    title: 'Dernière position',
+    none: 'Position indisponible',
+    day_start: 'Début de journée',
+    call: 'Intervention',
+    day_end: 'Fin de journée',
+    approximate: 'approximative',
+    map: 'Carte : {{place}}',
+  },
+  rejected: {
+    title: 'Modifications refusées',
+    recent_one: '{{count}} modification refusée ces {{days}} derniers jours',
+    recent_other: '{{count}} modifications refusées ces {{days}} derniers jours',
+    otherDates: 'Modifications refusées à d’autres dates',
+    received: 'Reçue : {{time}}',
+  },
+  export: {
+    title: 'Exporter',
+    lastWeek: 'Semaine dernière',
+    thisMonth: 'Ce mois-ci',
+    lastMonth: 'Mois dernier',
+    from: 'Du',
+    to: 'Au',
+    hours: 'Exporter les heures',
+    calls: 'Exporter les interventions',
+    about:
+      'Fichiers CSV pour tableur. Heures : une ligne par journée, pour la paie. Interventions : une ligne par intervention, pour la facturation.',
+    hoursFile: 'heures',
+    callsFile: 'interventions',
+  },
+};

@@ -1,0 +1,1 @@
+export { MemberCallScreen as default } from '@/features/team/MemberCallScreen';

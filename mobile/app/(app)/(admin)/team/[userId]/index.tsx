@@ -1,0 +1,1 @@
+export { MemberDayScreen as default } from '@/features/team/MemberDayScreen';

@@ -1,0 +1,1 @@
+export { HistoryCallScreen as default } from '@/features/history/HistoryCallScreen';

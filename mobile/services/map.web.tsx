@@ -1,0 +1,2 @@
+/** expo-maps has no web version. */
+export const PlaceMap = (): null => null;
