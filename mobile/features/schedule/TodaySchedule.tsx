@@ -39,7 +39,7 @@ export function TodaySchedule(): ReactElement {
           <ListRow
             icon="calendar-outline"
             label={t('schedule.own.upcoming')}
-            detail={t('schedule.assignments', { count: upcoming.length })}
+            detail={changes > 0 ? undefined : t('schedule.assignments', { count: upcoming.length })}
             trailing={changes > 0 && <StatusPill tone="info" label={t('schedule.own.changes', { count: changes })} />}
             onPress={() => router.push('/upcoming')}
           />

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Assignment } from '@domain/schedule/records';
 import type { Company, Person } from '../../testing/company';
 
 export const WEDNESDAY = '2026-11-04';
@@ -15,7 +16,7 @@ export function planner(company: Company, admin: Person, employee: Person) {
     tasks: tasksNamed('Bins', 'Floor', 'Windows'),
   };
   const workdayId = randomUUID();
-  const list = async (from = WEDNESDAY, to = from, reader = admin): Promise<any[]> =>
+  const list = async (from = WEDNESDAY, to = from, reader = admin): Promise<Assignment[]> =>
     (await reader.get(`/assignments?from=${from}&to=${to}`)).body.assignments;
 
   async function sendOk<Payload>(kind: string, payload: Payload) {
@@ -39,7 +40,7 @@ export function planner(company: Company, admin: Person, employee: Person) {
         ...more,
       }),
     /** Edits an assignment as it was listed. */
-    edit: (listed: any, changes: object, by = admin) =>
+    edit: (listed: Assignment, changes: object, by = admin) =>
       by.send('assignment.save', { ...listed, assignmentId: listed.id, baseUpdatedAt: listed.updatedAt, ...changes }),
     async startCall(assignmentId: string, more = {}) {
       const callId = randomUUID();

@@ -1,11 +1,15 @@
-import { useEffect } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import type { Assignment } from '@domain/schedule/records';
 import { useAccount } from '@/features/sync/useAccount';
 
-/** Tells management that this version has been on the employee's screen. */
+const subscribe = (listener: () => void): (() => void) => focusManager.subscribe(listener);
+
+/** Tells management that this version has been on the employee's screen. An app in the background shows nothing. */
 export function useMarkSeen(assignment: Assignment | undefined): void {
   const account = useAccount();
-  const assignmentId = assignment?.unseen && assignment.id;
+  const isInFront = useSyncExternalStore(subscribe, () => focusManager.isFocused());
+  const assignmentId = isInFront && assignment?.unseen && assignment.id;
   const updatedAt = assignment?.updatedAt;
   useEffect(() => {
     if (!assignmentId || !updatedAt) return;
