@@ -25,6 +25,7 @@ const LISTED_BY_PERSON: RouteRow[] = [
   { statuses: OWNER_AND_ADMINS, ask: (w) => ({ query: { ...range(w), userId: w.owner.id } }) },
   { statuses: SIGNED_IN, ask: (w) => ({ query: range(w) }) },
 ];
+const EXPORT: RouteRow[] = [{ statuses: ADMINS, ask: (w) => ({ query: { ...range(w), lang: 'fr' } }) }];
 
 export const ROUTE_TABLE: Record<string, RouteRow[]> = {
   'GET /health': plain(always(204)),
@@ -67,6 +68,12 @@ export const ROUTE_TABLE: Record<string, RouteRow[]> = {
     ...ownRecord((w) => w.owner.id, { after: 0, limit: 10 }),
     ...ownRecord((w) => w.owner.id, { before: 10 }),
   ],
+
+  'GET /team': [{ statuses: ADMINS, ask: (w) => ({ query: { date: w.today } }) }],
+  'GET /me/history': [{ statuses: SIGNED_IN, ask: (w) => ({ query: range(w) }) }],
+  'GET /team/:id': [{ statuses: ADMINS, ask: (w) => ({ params: { id: w.owner.id }, query: { date: w.today } }) }],
+  'GET /export/hours.csv': EXPORT,
+  'GET /export/calls.csv': EXPORT,
 };
 
 /** The method, address and body of one request to a route such as `GET /calls/:id`. */
