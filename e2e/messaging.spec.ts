@@ -164,3 +164,32 @@ test('one message to all employees lands in each one’s thread', async ({ compa
   await expect(office.getByTestId('conversation').filter({ hasText: 'Claire: The office' })).toHaveCount(2);
   for (const person of [employee, luis]) expect(await storedTexts(person)).toEqual(['The office is closed on Friday']);
 });
+
+test('with sockets blocked, an unanswered message fails, and Retry sends it once', async ({
+  employee,
+  admin,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone(employee, { path: '/messages' });
+  await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.routeWebSocket('**/ws', (socket) => socket.close());
+  await phone.reload();
+  await expect(phone.getByText(t('messaging.emptyOwn'))).toBeVisible();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await phone.context().route('**/sync', (route) => released.then(() => route.continue()));
+
+  await write(phone, t, 'We are out of floor cleaner');
+  await expect(phone.getByText(t('messaging.status.failed'))).toBeVisible({ timeout: 20_000 });
+  await shot(phone, 'messages-failed');
+  await phone.getByRole('button', { name: t('common.retry') }).click();
+  release();
+  await expect(bubble(phone, 'floor cleaner')).toContainText(t('messaging.status.sent'));
+  expect(await storedTexts(employee)).toHaveLength(1);
+
+  await say(admin, employee, 'On its way');
+  await bubble(phone, 'On its way').click({ delay: 1000 });
+  await expect(phone.getByText(t('messaging.copied'))).toBeVisible();
+  expect(await phone.evaluate(() => navigator.clipboard.readText())).toBe('On its way');
+});

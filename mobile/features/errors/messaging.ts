@@ -13,9 +13,9 @@ export const en: Texts = {
 
 export const fr: Texts = {
   message_blank: 'Écrivez d’abord un message',
-  message_too_long: 'Un message est limité à 2 000 caractères',
+  message_too_long: 'Un message est limité à 2 000 caractères',
   thread_closed: 'Cette personne n’a plus de compte employé actif et ne peut pas recevoir de messages.',
   recipients_required: 'Choisissez au moins une personne',
-  recipients_too_many: 'Un message peut être envoyé à 1 000 personnes à la fois au maximum',
+  recipients_too_many: 'Un message peut être envoyé à 1 000 personnes à la fois au maximum',
   recipients_skipped: 'Le message a été envoyé, sauf aux personnes qui n’ont plus de compte employé actif.',
 };

@@ -89,4 +89,12 @@ export function ThreadPane({ threadId, emptyText, foundSeq }: ThreadPaneProps): 
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ notice: { paddingHorizontal: space.lg, paddingVertical: space.md } }));
+const useStyles = makeStyles(({ colors, space }) => ({
+  notice: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));
