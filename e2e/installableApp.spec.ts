@@ -23,6 +23,14 @@ test('the app opens on a deep route with no network, with its fonts and Skia', a
   await expect(page.evaluate(() => fetch('/health'))).rejects.toThrow('Failed to fetch');
 });
 
+test('the app opens at its home address with no network', async ({ employee, openPhone, t }) => {
+  const page = await openPhone(employee);
+  await goOffline(page);
+  await page.goto('/');
+
+  await expect(page.getByRole('tab', { name: t('shell.tabs.today'), selected: true })).toBeVisible();
+});
+
 test('only files are kept, never an answer of the API', async ({ admin, openPhone }) => {
   const page = await openPhone(admin);
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));

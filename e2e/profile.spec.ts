@@ -57,3 +57,12 @@ test('it holds at 320 px in French with 200% text', async ({ admin, openPhone })
   await expectNoOverflow(page);
   await shot(page, 'profile-small');
 });
+
+test('a new role reaches an app that never opened Profile', async ({ admin, company, openPhone, t }) => {
+  const paul = await company.addPerson('admin', 'Paul Roux');
+  const page = await openPhone(paul);
+  await admin.send('user.update', { userId: paul.id, role: 'employee' });
+  await expect(page.getByRole('tab', { name: t('shell.tabs.today') })).toBeVisible();
+  await admin.send('user.update', { userId: paul.id, role: 'admin' });
+  await expect(page.getByRole('tab', { name: t('shell.tabs.team') })).toBeVisible();
+});

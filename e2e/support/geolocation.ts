@@ -29,7 +29,7 @@ function controlReceiver(hangs: boolean): void {
     if (hangs) return;
     Geolocation.prototype.getCurrentPosition.call(
       receiver,
-      (position) => onPosition(Object.defineProperty(position, 'timestamp', { value: Date.now() })),
+      (position) => onPosition(Object.defineProperty(position, 'timestamp', { value: Date.now(), configurable: true })),
       ...rest,
     );
   };

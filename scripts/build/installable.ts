@@ -18,6 +18,8 @@ export async function makeInstallable(folder: string): Promise<void> {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     // Expo's loaders add a query to the addresses of some assets.
     ignoreURLParametersMatching: [/.*/],
+    // `/` goes to the fallback like any page: matched as a file, it misses the cache on the server's `Vary` header.
+    directoryIndex: null,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [NEVER_A_PAGE],
     clientsClaim: true,

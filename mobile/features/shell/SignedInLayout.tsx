@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ResumeCall } from '@/features/calls/ResumeCall';
 import { MessagingRuntime } from '@/features/messaging/MessagingRuntime';
+import { ProfileRuntime } from '@/features/profile/ProfileRuntime';
 import { ScheduleRuntime } from '@/features/schedule/ScheduleRuntime';
 import { AccountProvider } from '@/features/sync/AccountProvider';
 import { useAppSelector } from '@/store/hooks';
@@ -10,11 +11,12 @@ import { PlainStack } from './PlainStack';
 export function SignedInLayout(): ReactElement {
   const user = useAppSelector((state) => state.session.user);
   if (!user) return <HomeRedirect />;
-  // Keyed, so that nothing of one account survives into the next on a shared phone.
+  // Keyed, so that nothing of one account or role survives into the next.
   return (
-    <AccountProvider key={user.id} user={user}>
+    <AccountProvider key={`${user.id}/${user.role}`} user={user}>
       <PlainStack />
       <MessagingRuntime />
+      <ProfileRuntime />
       <ResumeCall />
       <ScheduleRuntime />
     </AccountProvider>

@@ -1,5 +1,5 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { User } from '@domain/accounts/user';
 import { ErrorState } from '@/components/ErrorState';
 import { apiFor } from '@/services/api/apiFor';
@@ -18,12 +18,13 @@ export function AccountProvider({ user, children }: { user: User; children: Reac
   const [queries] = useState(createQueryClient);
   const [opened, setOpened] = useState<{ account: Account } | { error: unknown }>();
   const [tries, setTries] = useState(0);
-  const open = useEffectEvent(() => openAccount(user, apiFor(user.id), thisDevice));
+  // A new name must not reopen the queue.
+  const [owner] = useState(user);
 
   useEffect(() => {
     let isWanted = true;
     let stop: (() => void) | undefined;
-    open().then(
+    openAccount(owner, apiFor(owner.id), thisDevice).then(
       (account) => {
         if (!isWanted) return account.close();
         stop = runAccount(account, queries);
@@ -35,7 +36,7 @@ export function AccountProvider({ user, children }: { user: User; children: Reac
       isWanted = false;
       stop?.();
     };
-  }, [queries, tries]);
+  }, [owner, queries, tries]);
 
   if (!opened) return null;
   if ('error' in opened) return <ErrorState text={errorText(opened.error)} onRetry={() => setTries(tries + 1)} />;

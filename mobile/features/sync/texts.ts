@@ -6,8 +6,8 @@ export const en = {
   sending_other: 'Sending {{count}} changes…',
   rejected_one: '{{count}} change was not accepted',
   rejected_other: '{{count}} changes were not accepted',
-  settled_one: '{{count}} change was saved differently',
-  settled_other: '{{count}} changes were saved differently',
+  settled_one: '{{count}} change needs your attention',
+  settled_other: '{{count}} changes need your attention',
 };
 
 export const fr: typeof en = {
@@ -18,6 +18,6 @@ export const fr: typeof en = {
   sending_other: 'Envoi de {{count}} modifications…',
   rejected_one: '{{count}} modification a été refusée',
   rejected_other: '{{count}} modifications ont été refusées',
-  settled_one: '{{count}} modification a été enregistrée autrement',
-  settled_other: '{{count}} modifications ont été enregistrées autrement',
+  settled_one: '{{count}} modification demande votre attention',
+  settled_other: '{{count}} modifications demandent votre attention',
 };

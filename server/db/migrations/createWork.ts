@@ -23,6 +23,7 @@ export const createWork: Migration = async ({ schema }, engine) => {
     .addPrimaryKeyConstraint('op_incidents_key', ['user_id', 'op_id'])
     .execute();
   await schema.createIndex('op_incidents_by_time').on('op_incidents').columns(['user_id', 'created_at']).execute();
+  await schema.createIndex('op_incidents_by_status').on('op_incidents').columns(['status', 'received_at']).execute();
 
   await schema
     .createTable('workdays')
