@@ -59,6 +59,7 @@ export const workPayloads = {
     strokePoints: z.int('signature_required').min(MIN_SIGNATURE_POINTS, 'signature_required'),
     tasks: callTaskListSchema.optional(),
     minutes: minutes.optional(),
+    seenComputedMinutes: minutes.optional(),
   }),
   'call.close': callStep.extend({ reason: closeReasonSchema, note: reasonSchema.optional() }),
   'task.check': z.object({ callId: idSchema, taskId: taskSchema.shape.id, title: taskTitleSchema, done: z.boolean() }),

@@ -10,10 +10,17 @@ import { accept, keepLate, refuse, settle, type RuleResult } from './rule';
 /** A moved time or a second phone can make the server count other minutes than the phone honestly showed. */
 const mayDifferFromPhone = (day: Workday): boolean => day.clockSuspect || day.lateWork;
 
-export function adjustCall({ day, call }: CallScene, op: OpOf<'call.adjust'>): RuleResult {
+/** A clock put right after the tap changes the recorded minutes under a decision already made. Admins are told. */
+function notingSeenMinutes({ day, call }: CallScene, seenComputedMinutes: number | undefined): Workday {
+  const isUnexplained = (seenComputedMinutes ?? call.computedMinutes) !== call.computedMinutes && !day.lateWork;
+  return isUnexplained ? { ...day, clockSuspect: true } : day;
+}
+
+export function adjustCall(scene: CallScene, op: OpOf<'call.adjust'>): RuleResult {
+  const { call } = scene;
   const { adjustedMinutes, adjustReason, seenComputedMinutes } = op.payload;
   if (call.status !== 'awaiting_signoff') return refuse('call_not_finished');
-  const recorded = (mayDifferFromPhone(day) ? seenComputedMinutes : undefined) ?? call.computedMinutes;
+  const recorded = seenComputedMinutes ?? call.computedMinutes;
   const fault = adjustmentFault(recorded, adjustedMinutes, adjustReason);
   if (fault) return refuse(fault);
 
@@ -21,7 +28,7 @@ export function adjustCall({ day, call }: CallScene, op: OpOf<'call.adjust'>): R
     adjustedMinutes === recorded
       ? { adjustedMinutes: undefined, adjustReason: undefined }
       : { adjustedMinutes, adjustReason };
-  return accept(withCall(day, { ...call, ...adjustment }));
+  return accept(withCall(notingSeenMinutes(scene, seenComputedMinutes), { ...call, ...adjustment }));
 }
 
 /** The list that the client saw. A tick that the server already has keeps its time. */
@@ -48,7 +55,8 @@ function ticksLeftOut({ call }: CallScene, signed: CallTask[], op: OpOf<'call.va
 }
 
 export function validateCall(scene: CallScene, op: OpOf<'call.validate'>): RuleResult {
-  const { day, call, context } = scene;
+  const { call, context } = scene;
+  const day = notingSeenMinutes(scene, op.payload.seenComputedMinutes);
   const { rating, feedback, signatureUrl, minutes = billedMinutes(call) } = op.payload;
   if (call.status !== 'awaiting_signoff') return refuse('call_not_finished');
   if (context.server?.hasSignature(call.id, signatureUrl) === false) return refuse('signature_invalid');
@@ -69,7 +77,7 @@ export function validateCall(scene: CallScene, op: OpOf<'call.validate'>): RuleR
     adjustedMinutes: isAdjusted ? minutes : undefined,
     adjustReason: isAdjusted ? call.adjustReason : undefined,
   };
-  const validated = withStep({ ...scene, call: signed }, op, 'validated');
+  const validated = withStep({ context, day, call: signed }, op, 'validated');
 
   const leftOut = ticksLeftOut(scene, tasks, op);
   if (leftOut.length > 0 || minutes !== billedMinutes(call)) {

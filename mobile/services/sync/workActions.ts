@@ -136,6 +136,7 @@ export function createWorkActions(recorder: Recorder, view: WorkView, device: De
             strokePoints: strokePointCount(drawing),
             tasks: seen.tasks,
             minutes: billedMinutes(seen),
+            seenComputedMinutes: seen.computedMinutes,
           },
         },
       ]),
