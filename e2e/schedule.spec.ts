@@ -214,3 +214,24 @@ test('the next 14 days are on the phone after five days with no signal', async (
   await expect(button(phone, t('sync.offline')).last()).toBeVisible();
   await expectAccessible(phone);
 });
+
+test('at a desk, cover starts today, or on the Monday of another week', async ({
+  company,
+  admin,
+  employee,
+  openPhone,
+  t,
+}) => {
+  await planner(company, admin, employee).single({ date: '2026-11-06' });
+  const desk = await openPhone(admin, { viewport: 'desk', path: '/schedule' });
+  await cards(desk).click();
+  await field(desk, 'Address').fill('1 rue Haute');
+  await button(desk, 'Save').click();
+  await button(desk, t('schedule.cover.title')).click();
+  await expect(button(desk, /^From/)).toContainText('Wednesday 4 November');
+
+  await button(desk, t('common.back')).click();
+  await button(desk, t('schedule.board.nextWeek')).click();
+  await button(desk, t('schedule.cover.title')).click();
+  await expect(button(desk, /^From/)).toContainText('Monday 9 November');
+});

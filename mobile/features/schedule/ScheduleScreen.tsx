@@ -66,7 +66,10 @@ export function ScheduleScreen(): ReactElement {
   }
 
   const person = filters.userId === '' ? {} : { userId: filters.userId };
-  const openCover = (): void => router.push({ pathname: '/assignment/cover', params: { ...person, from: date } });
+  // The week grid shows no chosen day, so cover and new work start from today, or with the week on screen.
+  const gridStart = dates.includes(today) ? today : week.from;
+  const from = isWide ? gridStart : date;
+  const openCover = (): void => router.push({ pathname: '/assignment/cover', params: { ...person, from } });
   const emptyText = employees.length === 0 ? 'noEmployees' : filters.state === 'all' ? 'emptyDay' : 'noMatch';
   const empty = schedule ? (
     <EmptyState icon="calendar-outline" text={t(`schedule.board.${emptyText}`)} />
@@ -80,7 +83,7 @@ export function ScheduleScreen(): ReactElement {
         icon="add"
         label={t('schedule.board.new')}
         style={!isWide && styles.fill}
-        onPress={() => open({ date, ...person })}
+        onPress={() => open({ date: from, ...person })}
       />
       {isWide ? (
         <Button variant="outline" icon="swap-horizontal" label={t('schedule.cover.title')} onPress={openCover} />
