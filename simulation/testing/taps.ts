@@ -7,7 +7,7 @@ import type { World } from './world';
 const TASKS = ['bins', 'mop', 'dust'].map((id) => ({ id, title: `Task ${id}` }));
 
 /** Only what the screens offer for what this phone shows: every tap is honest. */
-function employeeChoices({ chance, assignmentIds }: World, { app, user }: Phone) {
+export function employeeChoices({ chance, assignmentIds }: World, { app, user }: Phone) {
   const { work } = app.account;
   const say = () => app.messaging.send(user.id, chance.id());
   const call = chance.pick(work.days().flatMap((day) => day.calls.filter(isOpen)));
