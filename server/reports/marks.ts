@@ -28,7 +28,7 @@ export function drawStars(pdf: Pdf, left: number, top: number, rating: number): 
   }
 }
 
-export const SIGNATURE_BOX = { width: 260, height: 120 };
+export const SIGNATURE_BOX = { width: 220, height: 96 };
 
 export function drawSignature(pdf: Pdf, left: number, top: number, png: Buffer): void {
   const { width, height } = SIGNATURE_BOX;

@@ -16,7 +16,7 @@ export const COLORS = {
   warningGround: '#FFF3E0',
 };
 
-const ROW_PADDING = 4;
+const ROW_PADDING = 3;
 const COLUMN_GAP = 10;
 /** A heading is never the last thing on its page. */
 const ROOM_FOR_A_SECTION = 90;
@@ -94,7 +94,7 @@ export function row(pdf: Pdf, cells: Cell[], drawAt?: (top: number) => void): vo
 
 export function heading(pdf: Pdf, title: string, aside = '', room = ROOM_FOR_A_SECTION): void {
   makeRoom(pdf, room);
-  const top = pdf.y + 18;
+  const top = pdf.y + 14;
   styled(pdf, { bold: true, size: 12, color: COLORS.brand }).text(title, MARGIN, top);
   styled(pdf, { size: 9, color: COLORS.quiet }).text(aside, MARGIN, top + 3, { width: WIDTH, align: 'right' });
   pdf.y = top + 22;

@@ -39,7 +39,7 @@ export const en = {
     other: 'Other change',
   },
   closeReasons: {
-    client_absent: 'Nobody to sign',
+    client_absent: 'Nobody there to sign',
     client_refused: 'The client refused to sign',
     no_access: 'No access to the site',
     started_by_mistake: 'Started by mistake',
@@ -87,7 +87,7 @@ export const fr: Translation<typeof en> = {
     other: 'Autre modification',
   },
   closeReasons: {
-    client_absent: 'Personne pour signer',
+    client_absent: 'Personne sur place pour signer',
     client_refused: 'Le client a refusé de signer',
     no_access: 'Accès au site impossible',
     started_by_mistake: 'Démarrée par erreur',

@@ -82,7 +82,7 @@ export const en = {
   finish: {
     action: 'Finish work',
     title: 'Finish the work?',
-    message: 'The clock stops at {{time}}. This cannot be undone.',
+    message: 'Time worked: {{time}}. This cannot be undone.',
     unticked_one: '{{count}} task is not ticked.',
     unticked_other: '{{count}} tasks are not ticked.',
   },

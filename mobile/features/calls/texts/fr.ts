@@ -85,7 +85,7 @@ export const fr: Translation<typeof en> = {
   finish: {
     action: 'Terminer',
     title: 'Terminer le travail ?',
-    message: 'Le compteur s’arrête à {{time}}. Cette action est définitive.',
+    message: 'Temps travaillé : {{time}}. Cette action est définitive.',
     unticked_one: '{{count}} tâche n’est pas cochée.',
     unticked_other: '{{count}} tâches ne sont pas cochées.',
   },
