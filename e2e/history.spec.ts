@@ -13,7 +13,7 @@ test('days of 7 h and 6 h 30 total 13 h 30, and open read-only @acceptance', asy
   const { text, button } = callFlow(page, t);
   await page.getByRole('tab', { name: t('shell.tabs.history') }).click();
   await expect(text(/^13 h 30$/)).toBeVisible();
-  await expect(text(t('history.inValidatedCalls', { time: '1 h' }))).toBeVisible();
+  await expect(page.getByText(t('history.inValidatedCalls', { time: '1 h' }), { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: '08:00 – 14:30' })).toContainText('6 h 30');
   await shot(page, 'history-week');
   await expectAccessible(page);

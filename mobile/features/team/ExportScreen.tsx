@@ -53,7 +53,13 @@ export function ExportScreen(): ReactElement {
       <AppText tone="second">{t('team.export.about')}</AppText>
       <ChipRow>
         {shortcuts.map(({ label, range }) => (
-          <Chip key={label} label={label} onPress={() => setPeriod(range)} />
+          <Chip
+            key={label}
+            label={label}
+            role="button"
+            selected={range.from === period.from && range.to === period.to}
+            onPress={() => setPeriod(range)}
+          />
         ))}
       </ChipRow>
       <DateField
